@@ -1,0 +1,1 @@
+"""Doorfolio server: the HTTP API, the public mini-sites and the operator CLI."""
