@@ -72,15 +72,19 @@ export interface DownloadProgress {
 
 export interface DownloadRequest {
   url: string;
-  token: string;
+  headers: Record<string, string>;
   fileName: string;
-  onProgress?: (progress: DownloadProgress) => void;
-  signal?: AbortSignal;
+  onProgress: (progress: DownloadProgress) => void;
+  signal: AbortSignal;
 }
 
+export type DownloadResult =
+  | { isSaved: true; uri: string }
+  | { isSaved: false; status: number; body: unknown };
+
 export interface FileDownloads {
-  /** Streams the response to a cache file and resolves to its URI. Rejects with an ApiError. */
-  downloadFile: (request: DownloadRequest) => Promise<string>;
+  /** Streams a 2xx response to a cache file. Rejects if the transfer fails or is aborted. */
+  downloadFile: (request: DownloadRequest) => Promise<DownloadResult>;
   deleteDownloads: () => void;
 }
 
