@@ -1,0 +1,2 @@
+// Jest maps stylesheet imports here, because only Metro can compile them.
+export {};
