@@ -1,0 +1,47 @@
+from datetime import timedelta
+from http import HTTPStatus
+from uuid import UUID
+
+from fastapi import APIRouter, Request, Response
+
+from doorfolio.auth.dependencies import CurrentAgent, OptionalAgent
+from doorfolio.dependencies import AppResources, DatabaseSession
+from doorfolio.errors import AuthenticationError
+from doorfolio.models import StatSource
+from doorfolio.rate_limits.dependencies import ClientAddress
+from doorfolio.rate_limits.service import RateLimit, enforce_rate_limit
+from doorfolio.stats import service
+from doorfolio.stats.schemas import PropertyStatsResponse, StatEventRequest
+from doorfolio.stats.visitors import renew_visitor_cookie
+
+EVENT_RATE_LIMIT = RateLimit("stat_event", max_requests=120, window=timedelta(minutes=1))
+
+router = APIRouter(tags=["stats"])
+
+
+@router.post("/stats/events", status_code=HTTPStatus.NO_CONTENT)
+async def record_stat_event(
+    event: StatEventRequest,
+    request: Request,
+    response: Response,
+    agent: OptionalAgent,
+    client_address: ClientAddress,
+    resources: AppResources,
+) -> None:
+    """Count a view, click or share. Source `app` needs the owner's token; the others need none."""
+    await enforce_rate_limit(resources, EVENT_RATE_LIMIT, client_address)
+    async with resources.autocommit_engine.connect() as connection:
+        if event.source != StatSource.APP:
+            visitor_id = renew_visitor_cookie(request, response)
+            await service.record_visitor_event(connection, event, visitor_id)
+        elif agent is not None:
+            await service.record_agent_event(connection, event, agent)
+        else:
+            raise AuthenticationError
+
+
+@router.get("/properties/{property_id}/stats")
+async def get_property_stats(
+    property_id: UUID, agent: CurrentAgent, session: DatabaseSession
+) -> PropertyStatsResponse:
+    return await service.read_property_stats(session, agent, property_id)
