@@ -4,6 +4,9 @@ import re
 
 import phonenumbers
 
+from doorfolio.errors import InvalidInputError
+from doorfolio.i18n import translate
+
 BRAZIL_CALLING_CODE = 55
 MEXICO_CALLING_CODE = 52
 BRAZIL_EIGHT_DIGIT_MOBILE = re.compile(r"(?P<area_code>\d{2})(?P<subscriber>[6-9]\d{7})")
@@ -23,6 +26,17 @@ def normalize_phone(text: str, country_code: str) -> str | None:
     if not phonenumbers.is_valid_number(number):
         return None
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+
+
+def parse_phone_field(text: str | None, country_code: str) -> str | None:
+    """Return an optional phone field in E.164. Raise InvalidInputError for an invalid number."""
+    if text is None or not text.strip():
+        return None
+    phone = normalize_phone(text, country_code)
+    if phone is None:
+        message = translate("Enter a valid phone number, including the area code.")
+        raise InvalidInputError({"phone": message})
+    return phone
 
 
 def _convert_legacy_mobile(number: phonenumbers.PhoneNumber) -> None:

@@ -75,3 +75,15 @@ class Property(Record):
     photos: Mapped[list[Photo]] = relationship(
         order_by=Photo.order, lazy="selectin", cascade="all, delete-orphan", passive_deletes=True
     )
+
+    @property
+    def photo_order(self) -> list[UUID]:
+        return [photo.id for photo in self.photos]
+
+    @photo_order.setter
+    def photo_order(self, photo_ids: list[UUID]) -> None:
+        """Ignore unknown ids and append omitted photos: the order may have been made offline."""
+        index_by_id = {photo_id: index for index, photo_id in enumerate(photo_ids)}
+        self.photos.sort(key=lambda photo: index_by_id.get(photo.id, len(photo_ids)))
+        for index, photo in enumerate(self.photos):
+            photo.order = index

@@ -32,6 +32,7 @@ class Shortlist(Record):
     __table_args__ = (
         Index(None, "agent_id", "sync_version"),
         Index(None, "agent_id", "created_at", "id"),
+        Index(None, "property_ids", postgresql_using="gin"),
     )
     record_type = RecordType.SHORTLIST
 

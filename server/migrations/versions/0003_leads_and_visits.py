@@ -134,6 +134,9 @@ def upgrade() -> None:
         "ix_shortlists_agent_id_sync_version", "shortlists", ["agent_id", "sync_version"]
     )
     op.create_index("ix_shortlists_lead_id", "shortlists", ["lead_id"])
+    op.create_index(
+        "ix_shortlists_property_ids", "shortlists", ["property_ids"], postgresql_using="gin"
+    )
 
 
 def downgrade() -> None:

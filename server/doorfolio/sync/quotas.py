@@ -1,0 +1,51 @@
+"""Caps on an agent's leads and visits. Callers must hold the agent row lock."""
+
+from babel.numbers import format_decimal
+
+from doorfolio.errors import ApiError, InvalidInputError
+from doorfolio.i18n import get_format_locale, translate
+from doorfolio.models import Agent, Lead, Visit
+
+MAX_LEADS = 50_000
+MAX_VISITS = 50_000
+
+
+class QuotaError(ApiError):
+    """A cap that no plan raises, so the status is not 402."""
+
+    status_code = InvalidInputError.status_code
+
+
+def reserve_quota(agent: Agent, model: type[Lead | Visit], record_count: int = 1) -> None:
+    """Count record_count new records of model, or raise QuotaError if they exceed its cap."""
+    if model is Lead:
+        _reserve_leads(agent, record_count)
+    else:
+        _reserve_visits(agent, record_count)
+
+
+def release_quota(agent: Agent, model: type[Lead | Visit]) -> None:
+    if model is Lead:
+        agent.lead_count -= 1
+    else:
+        agent.visit_count -= 1
+
+
+def _reserve_leads(agent: Agent, lead_count: int) -> None:
+    if agent.lead_count + lead_count > MAX_LEADS:
+        message = translate(
+            "An account holds up to {limit} leads. Delete some to add more.",
+            limit=format_decimal(MAX_LEADS, locale=get_format_locale(agent)),
+        )
+        raise QuotaError("lead_limit", message)
+    agent.lead_count += lead_count
+
+
+def _reserve_visits(agent: Agent, visit_count: int) -> None:
+    if agent.visit_count + visit_count > MAX_VISITS:
+        message = translate(
+            "An account holds up to {limit} visits. Delete some to add more.",
+            limit=format_decimal(MAX_VISITS, locale=get_format_locale(agent)),
+        )
+        raise QuotaError("visit_limit", message)
+    agent.visit_count += visit_count
