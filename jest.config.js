@@ -19,9 +19,6 @@ function buildPlatformProject(platform) {
     testMatch: ['<rootDir>/**/*.test.tsx'],
     modulePathIgnorePatterns: IGNORED_DIRECTORIES,
     resolver: 'react-native-worklets/jest/resolver.js',
-    transform: {
-      '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
-    },
     transformIgnorePatterns: [
       `/node_modules/(?!(${SOURCE_PACKAGES.join('|')}))`,
       '/node_modules/@react-native/babel-preset/',
@@ -33,7 +30,10 @@ function buildPlatformProject(platform) {
       // The Node build lets screen tests reach a real HTTP server.
       '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
     },
-    setupFilesAfterEnv: ['<rootDir>/tests/support/setupScreenTests.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/locales/i18n.ts',
+      '<rootDir>/tests/support/setupScreenTests.ts',
+    ],
   };
 }
 
@@ -42,6 +42,7 @@ const nodeProject = {
   testEnvironment: 'node',
   testMatch: ['<rootDir>/**/*.test.ts'],
   modulePathIgnorePatterns: IGNORED_DIRECTORIES,
+  setupFilesAfterEnv: ['<rootDir>/locales/i18n.ts'],
   // Tests without React need only type stripping, which is much faster than the app's preset.
   transform: {
     '\\.ts$': [

@@ -1,4 +1,4 @@
-/** Design tokens. tailwind.config.ts turns them into classes; useThemeColors serves native props. */
+/** Design tokens. tailwind.config.ts turns them into classes; useColorTokens serves native props. */
 
 const lightColors = {
   background: '#FFFFFF',
@@ -47,7 +47,8 @@ const fixedColors = {
   brandStart: '#10A0F7',
   brandEnd: '#01E8AD',
   onBrand: '#0F172A',
-  toast: '#1E293B',
+  toast: '#243149',
+  toastError: '#F87171',
   white: '#FFFFFF',
   black: '#000000',
 };

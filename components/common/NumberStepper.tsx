@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { RoundIconButton } from './RoundIconButton';
+
+interface NumberStepperProps {
+  label: string;
+  value: number;
+  onChange: (value: number) => void;
+  icon?: IconName;
+  min?: number;
+  max?: number;
+}
+
+export function NumberStepper({
+  label,
+  value,
+  onChange,
+  icon,
+  min = 0,
+  max = 99,
+}: NumberStepperProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-2">
+      {icon && <Icon name={icon} size={22} color="muted" />}
+      <AppText variant="label" className="flex-1">
+        {label}
+      </AppText>
+      <RoundIconButton
+        icon="remove"
+        variant="tinted"
+        label={t('form.decrease', { label })}
+        isDisabled={value <= min}
+        onPress={() => onChange(value - 1)}
+      />
+      <AppText
+        variant="header"
+        aria-label={`${label}: ${value}`}
+        aria-live="polite"
+        className="min-w-8 text-center">
+        {value}
+      </AppText>
+      <RoundIconButton
+        icon="add"
+        variant="tinted"
+        label={t('form.increase', { label })}
+        isDisabled={value >= max}
+        onPress={() => onChange(value + 1)}
+      />
+    </View>
+  );
+}

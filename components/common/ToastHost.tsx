@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { SHADOWS } from '../../constants/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+/** Clears the tab bar and a form's bottom bar. */
+const BOTTOM_OFFSET = 88;
+
+function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement {
+  const isError = type === 'error';
+  return (
+    <View
+      // The library keeps the last toast mounted off screen.
+      aria-hidden={!isVisible}
+      style={SHADOWS.raised}
+      className="pointer-events-none mx-6 flex-row items-center gap-2.5 rounded-[20px] border border-white/10 bg-toast px-4 py-3">
+      <Icon
+        name={isError ? 'alert-circle' : 'checkmark-circle'}
+        size={22}
+        color={isError ? 'toastError' : 'brandEnd'}
+      />
+      <AppText variant="small" weight="semibold" color="white" className="shrink">
+        {text1}
+      </AppText>
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
+
+/** Displays the messages of services/toast. Mounted once, above the navigator. */
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      swipeable={false}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Switch } from 'react-native';
+
+import { useColorTokens } from '../../hooks/useColorTokens';
+
+export interface ToggleSwitchProps {
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function ToggleSwitch({
+  label,
+  value,
+  onChange,
+  isDisabled,
+}: ToggleSwitchProps): ReactElement {
+  const colors = useColorTokens();
+  return (
+    <Switch
+      aria-label={label}
+      value={value}
+      onValueChange={onChange}
+      disabled={isDisabled}
+      hitSlop={8}
+      thumbColor={colors.white}
+      trackColor={{ false: colors.track, true: colors.primary }}
+      ios_backgroundColor={colors.track}
+    />
+  );
+}

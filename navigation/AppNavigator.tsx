@@ -1,0 +1,39 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContainer } from '@react-navigation/native';
+import * as SplashScreen from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+
+import { OfflineBanner } from '../components/sync/OfflineBanner';
+import { useAppFonts } from '../hooks/useAppFonts';
+import { useAppLanguage } from '../hooks/useAppLanguage';
+import { useSessionStatus } from '../hooks/useSession';
+import { SignedInStack, SignedOutStack } from './StackNavigator';
+import { useNavigationTheme } from './useNavigationTheme';
+
+export function AppNavigator(): ReactElement | null {
+  const theme = useNavigationTheme();
+  const areFontsReady = useAppFonts();
+  const sessionStatus = useSessionStatus();
+  useAppLanguage();
+
+  // The splash screen stays visible until the first screen can render.
+  if (!areFontsReady || sessionStatus === 'loading') return null;
+
+  return (
+    // The key unmounts every screen and sheet of a session at once, with no closing animation
+    // during which they would render without their agent.
+    <NavigationContainer key={sessionStatus} theme={theme} onReady={SplashScreen.hide}>
+      {sessionStatus === 'signedIn' ? <SignedInApp /> : <SignedOutStack />}
+    </NavigationContainer>
+  );
+}
+
+function SignedInApp(): ReactElement {
+  return (
+    <OfflineBanner>
+      <BottomSheetModalProvider>
+        <SignedInStack />
+      </BottomSheetModalProvider>
+    </OfflineBanner>
+  );
+}

@@ -1,0 +1,16 @@
+import { findNearestLanguage } from './languages';
+
+describe('findNearestLanguage', () => {
+  it.each([
+    ['pt-BR', 'pt-BR'],
+    ['pt-PT', 'pt-BR'],
+    ['es-419', 'es'],
+    ['en-GB', 'en'],
+  ])('maps %s to %s', (languageTag, expected) => {
+    expect(findNearestLanguage(languageTag)).toBe(expected);
+  });
+
+  it('falls back to English for an unsupported language', () => {
+    expect(findNearestLanguage('ja-JP')).toBe('en');
+  });
+});
