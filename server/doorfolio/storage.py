@@ -5,9 +5,12 @@ from contextlib import suppress
 from dataclasses import dataclass
 from datetime import datetime
 
+from obstore.exceptions import BaseError
 from obstore.store import LocalStore, ObjectStore, from_url
 
 LIST_BATCH_SIZE = 1000
+# obstore raises built-in OS errors for some failures and its own for the rest.
+STORAGE_ERRORS = (BaseError, OSError)
 
 
 @dataclass(frozen=True)

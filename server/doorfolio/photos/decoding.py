@@ -1,0 +1,93 @@
+"""Turns an uploaded file into an upright sRGB image with no metadata."""
+
+import logging
+from io import BytesIO
+from typing import BinaryIO
+
+from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
+
+from doorfolio.errors import InvalidInputError
+from doorfolio.i18n import translate
+
+MAX_MEGAPIXELS = 50
+MAX_LONG_EDGE = 1600
+# Pillow's JPEG plugin also opens MPO, the multi-picture JPEG that many cameras write.
+ACCEPTED_FORMATS = ("JPEG", "PNG")
+
+# _check_pixel_count enforces a lower limit before decoding, with a message that names it.
+Image.MAX_IMAGE_PIXELS = None
+
+logger = logging.getLogger(__name__)
+
+
+class InvalidPhotoError(InvalidInputError):
+    def __init__(self, message: str) -> None:
+        super().__init__({"file": message}, code="invalid_photo")
+
+
+def decode_photo(source: BinaryIO) -> Image.Image:
+    """Return an RGB image of at most MAX_LONG_EDGE pixels, or raise InvalidPhotoError."""
+    try:
+        image = _load_reduced_image(source)
+        ImageOps.exif_transpose(image, in_place=True)
+    except UnidentifiedImageError as error:
+        message = translate("That file isn't a photo we can read. Use a JPEG or PNG.")
+        raise InvalidPhotoError(message) from error
+    except (OSError, SyntaxError, ValueError) as error:
+        message = translate("That photo is damaged or incomplete. Choose another one.")
+        raise InvalidPhotoError(message) from error
+    image = _convert_to_srgb(_remove_transparency(image), image.info.get("icc_profile"))
+    image.info.clear()
+    return image
+
+
+def _load_reduced_image(source: BinaryIO) -> Image.Image:
+    image: Image.Image = Image.open(source, formats=ACCEPTED_FORMATS)
+    _check_pixel_count(image)
+    # A large JPEG is decoded at 1/2, 1/4 or 1/8 scale, which saves time and memory.
+    scale = min(1, MAX_LONG_EDGE / max(image.size))
+    image.draft(None, (max(1, int(image.width * scale)), max(1, int(image.height * scale))))
+    image.load()
+    image = _convert_to_resizable_mode(image)
+    image.thumbnail((MAX_LONG_EDGE, MAX_LONG_EDGE))
+    return image
+
+
+def _check_pixel_count(image: Image.Image) -> None:
+    if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
+        raise InvalidPhotoError(
+            translate(
+                "That photo is too large. The limit is {limit} megapixels.", limit=MAX_MEGAPIXELS
+            )
+        )
+
+
+def _convert_to_resizable_mode(image: Image.Image) -> Image.Image:
+    if image.mode == "I;16":
+        # convert() clips 16-bit samples instead of scaling them.
+        return image.point(lambda sample: sample / 256).convert("L")
+    if image.mode in ("1", "P"):
+        # Pillow resizes these modes without interpolation.
+        return image.convert("RGBA" if image.has_transparency_data else "RGB")
+    return image
+
+
+def _remove_transparency(image: Image.Image) -> Image.Image:
+    if not image.has_transparency_data:
+        return image
+    background = Image.new("RGBA", image.size, "white")
+    return Image.alpha_composite(background, image.convert("RGBA")).convert("RGB")
+
+
+def _convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Image:
+    """Apply `icc_profile`, since a wide-gamut photo looks dull once its profile is removed."""
+    if icc_profile:
+        try:
+            srgb_profile = ImageCms.createProfile("sRGB")
+            transform = ImageCms.buildTransform(
+                BytesIO(icc_profile), srgb_profile, image.mode, "RGB"
+            )
+            return transform.apply(image)
+        except ImageCms.PyCMSError as error:
+            logger.info("Ignoring an unusable ICC profile: %s", error)
+    return image.convert("RGB")
