@@ -20,7 +20,9 @@ FLOOR_Y = 450
 
 
 def draw_empty_room(canvas: Canvas, palette: Palette) -> None:
-    canvas.draw_gradient(0, FLOOR_Y, lighten_color(palette.wall, 0.08), darken_color(palette.wall, 0.04))
+    canvas.draw_gradient(
+        0, FLOOR_Y, lighten_color(palette.wall, 0.08), darken_color(palette.wall, 0.04)
+    )
     canvas.draw_gradient(FLOOR_Y, HEIGHT, palette.wood, lighten_color(palette.wood, 0.25))
     for x in range(0, WIDTH + 1, 50):
         canvas.draw_line([(x, FLOOR_Y), (x + (x - WIDTH / 2) * 0.7, HEIGHT)], 1.2, SHADOW)
@@ -56,8 +58,12 @@ def draw_wall_art(canvas: Canvas, palette: Palette, x: float, top: float) -> Non
     for inset, color in [(0, palette.accent), (11, WHITE), (18, palette.fabric)]:
         canvas.draw_arch(x - 90 + inset, top + 26 + inset, 64 - 2 * inset, 80 - inset, color)
     canvas.draw_circle(x + 70, top + 42, 15, palette.accent)
-    canvas.draw_polygon([(x + 24, top + 106), (x + 48, top + 56), (x + 74, top + 106)], palette.fabric)
-    canvas.draw_polygon([(x + 52, top + 106), (x + 73, top + 74), (x + 93, top + 106)], palette.foliage)
+    canvas.draw_polygon(
+        [(x + 24, top + 106), (x + 48, top + 56), (x + 74, top + 106)], palette.fabric
+    )
+    canvas.draw_polygon(
+        [(x + 52, top + 106), (x + 73, top + 74), (x + 93, top + 106)], palette.foliage
+    )
 
 
 def draw_pendant_lamp(canvas: Canvas, x: float, ceiling_y: float, top: float, color: str) -> None:
@@ -76,10 +82,17 @@ def draw_potted_plant(canvas: Canvas, x: float, base_y: float, height: float, co
         _draw_leaf(canvas, (x, rim_y + 4), math.radians(angle), height * length, leaf_color)
     canvas.draw_ellipse(x, base_y, radius * 1.3, radius * 0.2, SHADOW)
     canvas.draw_polygon(
-        [(x - radius, rim_y), (x + radius, rim_y), (x + radius * 0.7, base_y), (x - radius * 0.7, base_y)],
+        [
+            (x - radius, rim_y),
+            (x + radius, rim_y),
+            (x + radius * 0.7, base_y),
+            (x - radius * 0.7, base_y),
+        ],
         TERRACOTTA,
     )
-    canvas.draw_box(x - radius * 1.1, rim_y, radius * 2.2, radius * 0.35, lighten_color(TERRACOTTA, 0.15))
+    canvas.draw_box(
+        x - radius * 1.1, rim_y, radius * 2.2, radius * 0.35, lighten_color(TERRACOTTA, 0.15)
+    )
 
 
 def _draw_leaf(canvas: Canvas, origin: Point, angle: float, length: float, color: str) -> None:
@@ -109,5 +122,7 @@ def draw_shaded_lamp(canvas: Canvas, x: float, top: float, base_y: float) -> Non
     canvas.draw_circle(x, top + 24, 58, f"{LAMPLIGHT}30")
     canvas.draw_line([(x, top), (x, base_y)], 4, BRASS)
     canvas.draw_box(x - 17, base_y - 5, 34, 6, BRASS, radius=2)
-    canvas.draw_polygon([(x - 20, top), (x + 20, top), (x + 32, top + 46), (x - 32, top + 46)], LAMPLIGHT)
+    canvas.draw_polygon(
+        [(x - 20, top), (x + 20, top), (x + 32, top + 46), (x - 32, top + 46)], LAMPLIGHT
+    )
     canvas.draw_box(x - 32, top + 44, 64, 3, BRASS)

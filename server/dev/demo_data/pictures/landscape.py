@@ -60,9 +60,13 @@ def draw_tree(canvas: Canvas, x: float, base_y: float, height: float, color: str
     radius = height * 0.26
     crown_y = base_y - height + radius
     canvas.draw_ellipse(x, base_y, radius * 1.1, radius * 0.13, SHADOW)
-    canvas.draw_circle(x + radius * 0.55, crown_y + radius * 0.8, radius * 0.8, darken_color(color, 0.14))
+    canvas.draw_circle(
+        x + radius * 0.55, crown_y + radius * 0.8, radius * 0.8, darken_color(color, 0.14)
+    )
     canvas.draw_circle(x, crown_y, radius, color)
-    canvas.draw_circle(x - radius * 0.55, crown_y + radius * 0.8, radius * 0.78, lighten_color(color, 0.12))
+    canvas.draw_circle(
+        x - radius * 0.55, crown_y + radius * 0.8, radius * 0.78, lighten_color(color, 0.12)
+    )
     bark = "#5E473D"
     fork_y = crown_y + radius * 1.6
     canvas.draw_line([(x, base_y), (x, crown_y + radius * 0.4)], height * 0.032, bark)
@@ -73,7 +77,9 @@ def draw_cypress(canvas: Canvas, x: float, base_y: float, height: float, color: 
     canvas.draw_line([(x, base_y), (x, base_y - 20)], 4, darken_color(color, 0.5))
     canvas.draw_ellipse(x, base_y - height * 0.54, height * 0.12, height * 0.48, color)
     lit_color = lighten_color(color, 0.1)
-    canvas.draw_ellipse(x - height * 0.03, base_y - height * 0.56, height * 0.07, height * 0.4, lit_color)
+    canvas.draw_ellipse(
+        x - height * 0.03, base_y - height * 0.56, height * 0.07, height * 0.4, lit_color
+    )
 
 
 def draw_shrub(canvas: Canvas, x: float, base_y: float, color: str, flower_color: str) -> None:

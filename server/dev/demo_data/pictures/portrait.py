@@ -23,7 +23,9 @@ def _draw_jacket(canvas: Canvas, palette: Palette) -> None:
     canvas.draw_box(364, 340, 72, 130, darken_color(SKIN, 0.1), radius=34)
     for side in (-1, 1):
         lapel = [(48, 420), (108, 474), (84, 500), (96, 524), (22, 600)]
-        canvas.draw_polygon([(400 + side * x, y) for x, y in lapel], darken_color(palette.roof, 0.25))
+        canvas.draw_polygon(
+            [(400 + side * x, y) for x, y in lapel], darken_color(palette.roof, 0.25)
+        )
 
 
 def _draw_face(canvas: Canvas) -> None:

@@ -83,7 +83,11 @@ def _draw_shelves(canvas: Canvas, palette: Palette) -> None:
     for top in (150, 215):
         canvas.draw_box(50, top + 7, 136, 4, SHADOW)
         canvas.draw_box(46, top, 144, 8, palette.wood, radius=2)
-    for left, height, color in [(58, 36, WHITE), (90, 28, palette.fabric), (122, 22, palette.accent)]:
+    for left, height, color in [
+        (58, 36, WHITE),
+        (90, 28, palette.fabric),
+        (122, 22, palette.accent),
+    ]:
         canvas.draw_box(left, 215 - height, 24, height, color, radius=4)
         canvas.draw_box(left + 2, 210 - height, 20, 5, BRASS)
     for top in (143, 135, 127):
@@ -98,7 +102,9 @@ def _draw_cabinets(canvas: Canvas, palette: Palette) -> None:
         canvas.draw_box(left + 9, 364, 53, 80, darken_color(palette.fabric, 0.07))
         canvas.draw_box(left + 23, 351, 25, 3.5, BRASS)
     canvas.draw_box(34, 326, 608, 12, STONE, radius=2)
-    canvas.draw_line([(365, 326), (365, 294), (372, 287), (384, 287), (390, 294), (390, 302)], 4, BRASS)
+    canvas.draw_line(
+        [(365, 326), (365, 294), (372, 287), (384, 287), (390, 294), (390, 302)], 4, BRASS
+    )
     canvas.draw_arch(70, 270, 38, 56, palette.wood)
     canvas.draw_arch(96, 288, 30, 38, darken_color(palette.wood, 0.2))
 
