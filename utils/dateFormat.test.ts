@@ -2,7 +2,7 @@
  * @jest-environment ./tests/support/timeZoneEnvironment.ts
  * @jest-environment-options {"timeZone": "America/Sao_Paulo"}
  */
-import { formatDate } from './dateFormat';
+import { formatDate, formatLocalDay } from './dateFormat';
 
 const LOCAL_EVENING = new Date('2027-03-11T00:30:00Z');
 
@@ -16,4 +16,12 @@ it.each([
   ['es-MX', 'miércoles, 10 de marzo'],
 ])('formats the local day in %s', (locale, expected) => {
   expect(formatDate(LOCAL_EVENING, 'longWeekdayDate', locale)).toBe(expected);
+});
+
+it('names the weekday of a day in the current year', () => {
+  expect(formatLocalDay('2027-03-10', '2027-01-08', 'en-US')).toBe('Wed, Mar 10');
+});
+
+it('names the year of a day in another year', () => {
+  expect(formatLocalDay('2028-03-10', '2027-01-08', 'en-US')).toBe('Mar 10, 2028');
 });

@@ -1,3 +1,5 @@
+import { parseLocalDay, type LocalDay } from './localDays';
+
 const DATE_STYLES = {
   /** 9:30 PM */
   time: { hour: 'numeric', minute: '2-digit' },
@@ -31,4 +33,11 @@ export function formatDate(date: Date, style: DateStyle, locale: string): string
     formatterCache.set(cacheKey, formatter);
   }
   return formatter.format(date);
+}
+
+/** Formats `day` with its weekday in the year of `today`, and with its year otherwise. */
+export function formatLocalDay(day: LocalDay, today: LocalDay, locale: string): string {
+  const date = parseLocalDay(day);
+  const isCurrentYear = date.getFullYear() === parseLocalDay(today).getFullYear();
+  return formatDate(date, isCurrentYear ? 'shortWeekdayDate' : 'date', locale);
 }

@@ -2,10 +2,7 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 
 import type { LocalDay } from './localDays';
-
-interface Lead {
-  followUpOn: LocalDay | null;
-}
+import type { Lead } from './records';
 
 export type FollowUpState = 'overdue' | 'due' | 'upcoming';
 
@@ -22,14 +19,12 @@ export function needsFollowUp(lead: Lead, today: LocalDay): boolean {
 }
 
 /** Returns the due and overdue leads, the longest overdue first. */
-export function findDueFollowUps<T extends Lead>(leads: readonly T[], today: LocalDay): T[] {
+export function findDueFollowUps(leads: readonly Lead[], today: LocalDay): Lead[] {
   const dueLeads = leads.filter((lead) => needsFollowUp(lead, today));
   return sortBy(dueLeads, (lead) => lead.followUpOn);
 }
 
-export function groupFollowUpsByDay<T extends Lead>(
-  leads: readonly T[]
-): Partial<Record<LocalDay, T[]>> {
+export function groupFollowUpsByDay(leads: readonly Lead[]): Partial<Record<LocalDay, Lead[]>> {
   const leadsWithFollowUp = leads.filter((lead) => lead.followUpOn !== null);
   return groupBy(leadsWithFollowUp, (lead) => lead.followUpOn);
 }

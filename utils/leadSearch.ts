@@ -1,11 +1,6 @@
 import { normalizePhone } from './phone';
+import type { Lead } from './records';
 import { createRecordSearch } from './search';
-
-interface Lead {
-  name: string;
-  phone: string | null;
-  email: string | null;
-}
 
 const searchContactDetails = createRecordSearch<Lead>((lead) => [
   lead.name,

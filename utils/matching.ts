@@ -1,28 +1,8 @@
 import memoize from 'lodash/memoize';
 import orderBy from 'lodash/orderBy';
 
+import type { Lead, Property } from './records';
 import { normalizeSearchText } from './search';
-
-interface Lead {
-  status: string;
-  interest: 'buy' | 'rent' | 'both';
-  purchaseBudget: number | null;
-  rentBudget: number | null;
-  propertyTypes: string[];
-  minBedrooms: number | null;
-  neighbourhoods: string[];
-}
-
-interface Property {
-  status: string;
-  transaction: 'sale' | 'rent' | 'both' | null;
-  salePrice: number | null;
-  rentPrice: number | null;
-  currency: string;
-  propertyType: string;
-  bedrooms: number;
-  address: { neighbourhood: string };
-}
 
 const MATCH_REASONS = [
   'purchaseBudget',

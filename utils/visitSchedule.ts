@@ -4,35 +4,26 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 
 import { getLocalDay, type LocalDay } from './localDays';
+import type { Visit } from './records';
 
-interface VisitInterval {
-  startAt: string;
-  durationMin: number;
-}
-
-interface Visit extends VisitInterval {
-  id: string;
-  status: string;
-}
+type VisitInterval = Pick<Visit, 'startAt' | 'durationMin'>;
 
 export function getVisitEnd(visit: VisitInterval): Date {
   return addMinutes(visit.startAt, visit.durationMin);
 }
 
-export function sortVisitsByStart<T extends Visit>(visits: readonly T[]): T[] {
+export function sortVisitsByStart(visits: readonly Visit[]): Visit[] {
   return sortBy(visits, (visit) => Date.parse(visit.startAt));
 }
 
 /** Groups `visits` by the local day on which they start, each group in start order. */
-export function groupVisitsByDay<T extends Visit>(
-  visits: readonly T[]
-): Partial<Record<LocalDay, T[]>> {
+export function groupVisitsByDay(visits: readonly Visit[]): Partial<Record<LocalDay, Visit[]>> {
   return groupBy(sortVisitsByStart(visits), (visit) => getLocalDay(new Date(visit.startAt)));
 }
 
 /** True if `visit` is still scheduled after its end time. */
 export function needsStatusUpdate(visit: Visit, now: Date): boolean {
-  return visit.status === 'scheduled' && getVisitEnd(visit) < now;
+  return visit.status === 'scheduled' && getVisitEnd(visit) <= now;
 }
 
 /** Compares to the minute, because the time picker has no seconds. */
@@ -44,10 +35,10 @@ export function isStartInPast(start: Date, now: Date): boolean {
  * Returns the other visits, at any property, that share time with `candidate`. Back-to-back and
  * cancelled visits do not overlap. An unsaved `candidate` has no id.
  */
-export function findOverlappingVisits<T extends Visit>(
-  candidate: VisitInterval & { id?: string; status: string },
-  visits: readonly T[]
-): T[] {
+export function findOverlappingVisits(
+  candidate: VisitInterval & { id?: string; status: Visit['status'] },
+  visits: readonly Visit[]
+): Visit[] {
   if (candidate.status === 'cancelled') {
     return [];
   }

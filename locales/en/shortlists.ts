@@ -1,1 +1,35 @@
-export const shortlists = {};
+export const shortlists = {
+  title: 'Shortlists',
+  create: 'Send shortlist',
+  empty: 'Send a few properties in one link. The answers appear here.',
+  propertyCount_one: '{{count}} property',
+  propertyCount_other: '{{count}} properties',
+  answers: {
+    interested: 'Interested',
+    not_interested: 'Not for me',
+    unanswered: 'No answer yet',
+  },
+  hiddenProperty: 'No longer shown',
+  scheduleVisit: 'Schedule visit to {{title}}',
+  resend: 'Resend',
+  message: 'Hi! Here is what I picked for you. Open the link and mark what you like: {{url}}',
+  revocation: {
+    action: 'Revoke',
+    title: 'Revoke this link?',
+    message: 'The link stops working for good. The answers you already have stay here.',
+    offlineWarning: 'You’re offline. The link keeps working until this change syncs.',
+    status: 'Revoked',
+  },
+  form: {
+    title: 'New shortlist',
+    introduction: 'Pick the properties to send to {{name}}.',
+    searchPlaceholder: 'Search properties',
+    groups: { matches: 'Matches', others: 'Other properties' },
+    selectedCount: 'Selected: {{selectedCount}}',
+    sendByWhatsApp: 'Send by WhatsApp',
+    shareLink: 'Share link',
+    offline: 'You’re offline. Creating the link needs a connection.',
+    emptyTitle: 'No active properties',
+    emptyMessage: 'Publish or activate a property to send it in a shortlist.',
+  },
+};

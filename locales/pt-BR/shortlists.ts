@@ -1,3 +1,38 @@
 import type { shortlists as english } from '../en/shortlists';
 
-export const shortlists: typeof english = {};
+export const shortlists: typeof english = {
+  title: 'Seleções',
+  create: 'Enviar seleção',
+  empty: 'Envie alguns imóveis em um só link. As respostas aparecem aqui.',
+  propertyCount_one: '{{count}} imóvel',
+  propertyCount_other: '{{count}} imóveis',
+  answers: {
+    interested: 'Tem interesse',
+    not_interested: 'Sem interesse',
+    unanswered: 'Sem resposta',
+  },
+  hiddenProperty: 'Não aparece mais',
+  scheduleVisit: 'Agendar visita: {{title}}',
+  resend: 'Reenviar',
+  message: 'Olá! Veja o que separei para você. Abra o link e marque o que gostar: {{url}}',
+  revocation: {
+    action: 'Revogar',
+    title: 'Revogar este link?',
+    message: 'O link deixa de funcionar para sempre. As respostas já recebidas continuam aqui.',
+    offlineWarning:
+      'Você está offline. O link continua funcionando até esta alteração sincronizar.',
+    status: 'Revogada',
+  },
+  form: {
+    title: 'Nova seleção',
+    introduction: 'Escolha os imóveis para enviar a {{name}}.',
+    searchPlaceholder: 'Buscar imóveis',
+    groups: { matches: 'Compatíveis', others: 'Outros imóveis' },
+    selectedCount: 'Selecionados: {{selectedCount}}',
+    sendByWhatsApp: 'Enviar pelo WhatsApp',
+    shareLink: 'Compartilhar link',
+    offline: 'Você está offline. É preciso ter conexão para criar o link.',
+    emptyTitle: 'Nenhum imóvel ativo',
+    emptyMessage: 'Publique ou ative um imóvel para enviá-lo em uma seleção.',
+  },
+};

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import { useFormatLocale } from '../../hooks/useFormatLocale';
+import { formatDate } from '../../utils/dateFormat';
+import { NativePickerField, type PickerFieldLabelProps } from './NativePickerField';
+
+interface TimeFieldProps extends PickerFieldLabelProps {
+  /** Only the local hours and minutes are meaningful; see `combineDayAndTime`. */
+  value: Date;
+  onChange: (time: Date) => void;
+}
+
+export function TimeField(props: TimeFieldProps): ReactElement {
+  const locale = useFormatLocale();
+  const valueText = formatDate(props.value, 'time', locale);
+  return <NativePickerField {...props} mode="time" valueText={valueText} />;
+}
