@@ -2,9 +2,10 @@
 
 from typing import Annotated
 
-from pydantic import AfterValidator, AnyUrl, Field, SecretStr, UrlConstraints
+from pydantic import AfterValidator, AnyUrl, Field, SecretStr, UrlConstraints, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
 Origin = Annotated[
     str, Field(pattern=r"^https?://[^/?#\s]+/?$"), AfterValidator(lambda url: url.rstrip("/"))
 ]
@@ -18,7 +19,7 @@ class DatabaseSettings(BaseSettings):
         env_file=".env", env_ignore_empty=True, extra="ignore", hide_input_in_errors=True
     )
 
-    database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+    database_url: DatabaseUrl
     database_pool_size: int = Field(default=8, ge=2)
 
 
@@ -33,3 +34,12 @@ class Settings(DatabaseSettings):
     billing_email: str = Field(pattern=r"^[^@\s]+@[^@\s]+$")
     trusted_proxies: str = "127.0.0.1,::1"
     rate_limit_multiplier: int = Field(default=1, ge=1)
+
+
+def describe_settings_error(error: ValidationError) -> str:
+    """Name each missing or invalid variable, but never its value, which may be a secret."""
+    lines = ["Set these variables in the environment or in .env:"]
+    for problem in error.errors():
+        reason = "missing" if problem["type"] == "missing" else problem["msg"]
+        lines.append(f"  {str(problem['loc'][0]).upper()}: {reason}")
+    return "\n".join(lines)

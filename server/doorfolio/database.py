@@ -9,7 +9,7 @@ from typing import Literal
 from urllib.parse import urlsplit
 
 import asyncpg
-from sqlalchemy import event
+from sqlalchemy import event, select
 from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -33,9 +33,7 @@ class AdvisoryLock(IntEnum):
     """Keys of the PostgreSQL advisory locks that coordinate server processes."""
 
     MIGRATIONS = 1
-    DOWNGRADE_JOBS = 2
-    CLEANUP_JOBS = 3
-    STORAGE_JOBS = 4
+    JOBS = 2
 
 
 class DatabaseConnectionError(Exception):
@@ -98,6 +96,11 @@ async def open_standalone_transaction(database_url: str) -> AsyncIterator[AsyncS
 def run_after_commit(session: AsyncSession, callback: Callable[[], Awaitable[object]]) -> None:
     """Run callback once open_transaction has committed session, and never after a rollback."""
     session.info.setdefault(AFTER_COMMIT_CALLBACKS_KEY, []).append(callback)
+
+
+async def ping_database(engine: AsyncEngine) -> None:
+    async with engine.connect() as connection:
+        await connection.execute(select(1))
 
 
 async def _run_after_commit_callbacks(session: AsyncSession) -> None:

@@ -80,6 +80,13 @@ class RateLimitError(ApiError):
         self.headers["Retry-After"] = str(retry_after_seconds)
 
 
+class InternalError(ApiError):
+    status_code = HTTPStatus.INTERNAL_SERVER_ERROR
+
+    def __init__(self) -> None:
+        super().__init__("internal_error", translate("Something went wrong. Please try again."))
+
+
 class ServiceUnavailableError(ApiError):
     """The database, the media storage or the mail server failed, and a retry may succeed."""
 

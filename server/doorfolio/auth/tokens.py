@@ -1,4 +1,4 @@
-"""Session tokens: random, stored hashed, revocable, and valid until they have been idle too long."""
+"""Session tokens: random, stored hashed, revocable, and expired after IDLE_TIMEOUT."""
 
 import hashlib
 import secrets

@@ -1,0 +1,13 @@
+"""Limits by address are generous, because a mobile carrier or an agency shares one address."""
+
+from datetime import timedelta
+
+from doorfolio.rate_limits.service import RateLimit
+
+SIGN_UP_BY_ADDRESS = RateLimit("sign_up", max_requests=60, window=timedelta(hours=1))
+SLUG_CHECK_BY_ADDRESS = RateLimit("slug_check", max_requests=120, window=timedelta(minutes=1))
+SIGN_IN_BY_ADDRESS = RateLimit("sign_in_address", max_requests=100, window=timedelta(minutes=15))
+SIGN_IN_BY_EMAIL = RateLimit("sign_in_email", max_requests=10, window=timedelta(minutes=15))
+RECOVERY_BY_ADDRESS = RateLimit("recovery_address", max_requests=30, window=timedelta(hours=1))
+RECOVERY_BY_EMAIL = RateLimit("recovery_email", max_requests=5, window=timedelta(hours=1))
+RESET_BY_ADDRESS = RateLimit("reset", max_requests=60, window=timedelta(hours=1))

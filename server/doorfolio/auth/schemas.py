@@ -1,0 +1,62 @@
+from typing import Annotated
+
+from pydantic import AfterValidator, Field
+
+from doorfolio.agents.schemas import AgentResponse
+from doorfolio.fields import (
+    AgentSlug,
+    CountryCode,
+    CurrencyCode,
+    EmailAddress,
+    LocaleTag,
+    PersonName,
+    TimeZoneName,
+)
+from doorfolio.schemas import RequestModel, ResponseModel
+
+Password = Annotated[str, Field(max_length=256, repr=False)]
+NewPassword = Annotated[Password, Field(min_length=8)]
+# A code that is pasted or typed in groups contains white space.
+RecoveryCodeText = Annotated[
+    str, Field(max_length=32, repr=False), AfterValidator(lambda code: "".join(code.split()))
+]
+
+
+class SignUpRequest(RequestModel):
+    name: PersonName
+    email: EmailAddress
+    password: NewPassword
+    slug: AgentSlug
+    country_code: CountryCode | None = None
+    currency: CurrencyCode | None = None
+    time_zone: TimeZoneName | None = None
+    locale: LocaleTag | None = None
+
+
+class SignInRequest(RequestModel):
+    email: EmailAddress
+    password: Password
+
+
+class RecoveryRequest(RequestModel):
+    email: EmailAddress
+
+
+class PasswordResetRequest(RequestModel):
+    email: EmailAddress
+    code: RecoveryCodeText
+    password: NewPassword
+
+
+class SessionResponse(ResponseModel):
+    token: str
+    agent: AgentResponse
+
+
+class RecoveryResponse(ResponseModel):
+    message: str
+
+
+class SlugAvailabilityResponse(ResponseModel):
+    slug: str
+    available: bool
