@@ -25,6 +25,24 @@ async def list_plan_limits(session: AsyncSession) -> Sequence[PlanLimits]:
     return (await session.scalars(select(PlanLimits).order_by(PlanLimits.tier))).all()
 
 
+async def update_plan_limits(
+    session: AsyncSession,
+    tier: PlanTier,
+    *,
+    max_properties: int | None,
+    max_photos_per_property: int | None,
+    terms_text_by_language: dict[str, str],
+) -> PlanLimits:
+    """A limit of None, or a language that is not in terms_text_by_language, keeps its value."""
+    limits = await get_plan_limits(session, tier)
+    if max_properties is not None:
+        limits.max_properties = max_properties
+    if max_photos_per_property is not None:
+        limits.max_photos_per_property = max_photos_per_property
+    limits.terms_text_by_language = limits.terms_text_by_language | terms_text_by_language
+    return limits
+
+
 async def enforce_property_limit(session: AsyncSession, agent: Agent) -> None:
     """Raise PlanLimitError if agent may not create another property."""
     limits = await get_plan_limits(session, get_effective_plan(agent))
