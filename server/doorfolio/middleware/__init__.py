@@ -1,0 +1,1 @@
+"""Pure ASGI middleware, which adds no task or stream to a request as BaseHTTPMiddleware does."""
