@@ -1,0 +1,1 @@
+"""Development entry, stand-ins and demo data. None of it is in the built package."""
