@@ -35,6 +35,9 @@ export const common = {
     showPassword: 'Show password',
     hidePassword: 'Hide password',
     tooLong: 'Use at most {{limit}} characters.',
+    nameRequired: 'Enter a name.',
+    emailInvalid: 'Enter a valid e-mail address.',
+    phoneInvalid: 'Enter a valid phone number, with its area code.',
   },
   search: {
     label: 'Search',

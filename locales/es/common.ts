@@ -37,6 +37,9 @@ export const common: typeof english = {
     showPassword: 'Mostrar contraseña',
     hidePassword: 'Ocultar contraseña',
     tooLong: 'Usa como máximo {{limit}} caracteres.',
+    nameRequired: 'Escribe un nombre.',
+    emailInvalid: 'Escribe un correo válido.',
+    phoneInvalid: 'Escribe un teléfono válido, con su código de área.',
   },
   search: {
     label: 'Buscar',

@@ -37,6 +37,9 @@ export const common: typeof english = {
     showPassword: 'Mostrar senha',
     hidePassword: 'Ocultar senha',
     tooLong: 'Use no máximo {{limit}} caracteres.',
+    nameRequired: 'Informe um nome.',
+    emailInvalid: 'Informe um e-mail válido.',
+    phoneInvalid: 'Informe um telefone válido, com DDD.',
   },
   search: {
     label: 'Buscar',
