@@ -1,0 +1,42 @@
+"""An in-process cache of rendered pages.
+
+Every key contains the account's version, read from the database on each request. An edit
+therefore shows at once in every process, and nothing is ever invalidated.
+"""
+
+from collections.abc import Awaitable, Callable, Hashable
+from http import HTTPStatus
+
+from cachetools import LRUCache
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from doorfolio.public_pages.queries import find_site_version
+from doorfolio.public_pages.rendering import Page
+from doorfolio.resources import Resources
+
+MAX_CACHE_BYTES = 24 * 1024 * 1024
+
+page_cache: LRUCache[Hashable, Page] = LRUCache(
+    MAX_CACHE_BYTES, getsizeof=lambda page: len(page.html) + len(page.gzipped_html)
+)
+
+
+async def get_or_render_page(
+    resources: Resources,
+    agent_slug: str,
+    render_inputs: Hashable,
+    render: Callable[[AsyncSession], Awaitable[Page]],
+) -> Page:
+    """Return the page from the cache or from `render`.
+
+    render_inputs must hold every request value, other than agent_slug, that `render` uses.
+    """
+    site_version = await find_site_version(resources.autocommit_engine, agent_slug)
+    key = (site_version, resources.settings.public_base_url, render_inputs)
+    if cached_page := page_cache.get(key):
+        return cached_page
+    async with resources.session_factory() as session:
+        page = await render(session)
+    if site_version is not None and page.status_code == HTTPStatus.OK:
+        page_cache[key] = page
+    return page

@@ -1,0 +1,28 @@
+from fastapi import Request
+from fastapi.responses import HTMLResponse
+
+from doorfolio.errors import ApiError
+from doorfolio.public_pages.rendering import Page
+
+READ_METHODS = ["GET", "HEAD"]
+
+
+def build_page_response(request: Request, page: Page) -> HTMLResponse:
+    headers = {
+        "Cache-Control": "private, no-cache",
+        "Content-Security-Policy": page.content_security_policy,
+        # The script reads a view's source from the referrer; no other site gets a shortlist's URL.
+        "Referrer-Policy": "same-origin",
+    }
+    if "gzip" not in request.headers.get("Accept-Encoding", ""):
+        return HTMLResponse(page.html, page.status_code, headers)
+    headers |= {"Content-Encoding": "gzip", "Vary": "Accept-Encoding"}
+    return HTMLResponse(page.gzipped_html, page.status_code, headers)
+
+
+def build_error_response(request: Request, page: Page, error: ApiError) -> HTMLResponse:
+    """Return page with the status code and headers of error."""
+    response = build_page_response(request, page)
+    response.status_code = error.status_code
+    response.headers.update(error.headers)
+    return response

@@ -1,0 +1,54 @@
+from contextlib import suppress
+from datetime import timedelta
+from http import HTTPStatus
+from typing import Annotated
+
+from fastapi import APIRouter, Form, Request, Response
+from fastapi.responses import RedirectResponse
+
+from doorfolio.dependencies import AppResources, AppSettings, DatabaseSession
+from doorfolio.errors import NotFoundError, RateLimitError
+from doorfolio.i18n import translate
+from doorfolio.public_pages.metadata import PageMetadata
+from doorfolio.public_pages.rendering import render_page
+from doorfolio.public_pages.responses import READ_METHODS, build_error_response, build_page_response
+from doorfolio.public_pages.schemas import PathSegment, ShortlistAnswerForm
+from doorfolio.public_pages.service import build_shortlist_path, render_shortlist_page
+from doorfolio.rate_limits.dependencies import ClientAddress
+from doorfolio.rate_limits.service import RateLimit, enforce_rate_limit
+from doorfolio.shortlists.service import record_answer
+
+ANSWER_RATE_LIMIT = RateLimit("shortlist_answer", max_requests=60, window=timedelta(minutes=1))
+
+router = APIRouter()
+
+
+@router.api_route("/s/{token}", methods=READ_METHODS)
+async def get_shortlist_page(
+    token: PathSegment, request: Request, session: DatabaseSession, settings: AppSettings
+) -> Response:
+    page = await render_shortlist_page(session, token, settings.public_base_url)
+    response = build_page_response(request, page)
+    response.headers["X-Robots-Tag"] = "noindex"
+    return response
+
+
+@router.post("/s/{token}/answers")
+async def post_shortlist_answer(
+    token: PathSegment,
+    form: Annotated[ShortlistAnswerForm, Form()],
+    request: Request,
+    client_address: ClientAddress,
+    resources: AppResources,
+    session: DatabaseSession,
+) -> Response:
+    try:
+        await enforce_rate_limit(resources, ANSWER_RATE_LIMIT, client_address)
+    except RateLimitError as error:
+        metadata = PageMetadata(translate("Your answer wasn't saved"), error.message)
+        return build_error_response(request, render_page("unavailable.html", None, metadata), error)
+    # After a revocation or deactivation, the page that follows shows what is no longer available.
+    with suppress(NotFoundError):
+        await record_answer(session, token, form.property_id, form.answer)
+    card_path = f"{build_shortlist_path(token)}#property-{form.property_id}"
+    return RedirectResponse(card_path, HTTPStatus.SEE_OTHER)

@@ -1,0 +1,140 @@
+.hero {
+  --focus: var(--on-primary);
+  overflow: hidden;
+  border-radius: 0 0 2rem 2rem;
+  background: var(--primary);
+  box-shadow: 0 1px var(--border);
+  color: var(--on-primary);
+}
+
+.hero .container {
+  position: relative;
+}
+
+.hero-content {
+  --stack-gap: 1rem;
+  max-width: 36rem;
+  padding-block: 2rem 1.75rem;
+}
+
+.hero .avatar {
+  --size: 5.5rem;
+  box-shadow:
+    0 0 0 3px var(--primary),
+    0 0 0 5px var(--on-primary);
+}
+
+.hero h1 {
+  font-size: clamp(2rem, 1.3rem + 2.8vw, 3.5rem);
+  line-height: 1.1;
+  letter-spacing: -0.03em;
+  text-wrap: balance;
+}
+
+.hero-subtitle {
+  margin-top: 0.375rem;
+  font-size: 0.9375rem;
+  font-weight: 700;
+}
+
+.hero :is(.button, .icon-button) {
+  border-color: currentColor;
+  background: var(--primary);
+}
+
+.hero .icon-button {
+  width: 3.25rem;
+  height: 3.25rem;
+}
+
+.hero .button-primary {
+  border-color: var(--on-primary);
+  background: var(--on-primary);
+  color: var(--primary);
+}
+
+.hero .button {
+  padding-inline: 0.875rem;
+}
+
+.arches {
+  position: absolute;
+  top: 2rem;
+  right: var(--gutter);
+  display: flex;
+  align-items: end;
+  gap: 3%;
+  width: 7.25rem;
+  height: 5.5rem;
+}
+
+.arch {
+  position: relative;
+  flex: 4;
+  height: 72%;
+  overflow: hidden;
+  border-radius: 20rem 20rem 0 0;
+}
+
+.arch::before {
+  content: '';
+  position: absolute;
+  inset: 0;
+  background: var(--on-primary);
+  opacity: 0.12;
+}
+
+.arch:nth-child(2) {
+  flex: 5.5;
+  height: 100%;
+}
+
+.arch:nth-child(3) {
+  flex: 2;
+  height: 40%;
+}
+
+.arch:nth-child(3)::before {
+  background: var(--accent);
+  opacity: 1;
+}
+
+.arch img {
+  position: relative;
+  display: none;
+}
+
+@media (min-width: 60rem) {
+  .hero {
+    border-radius: 0 0 3rem 3rem;
+    font-size: 1.0625rem;
+  }
+
+  .hero .container {
+    display: grid;
+    grid-template-columns: 1fr 1fr;
+    gap: 3rem;
+  }
+
+  .hero-content {
+    --stack-gap: 1.25rem;
+    align-content: center;
+    padding-block: 3rem;
+  }
+
+  .hero .button-row {
+    max-width: 26rem;
+  }
+
+  .arches {
+    position: static;
+    align-self: end;
+    width: auto;
+    height: 24rem;
+    margin-top: 3rem;
+  }
+
+  .arch img {
+    display: block;
+  }
+}
