@@ -36,7 +36,7 @@ const darkColors: typeof lightColors = {
   success: '#34D399',
   successTint: '#143A3B',
   warning: '#FBBF24',
-  warningTint: '#3A3529',
+  warningTint: '#332E22',
   error: '#F87171',
   errorTint: '#352435',
   authGradientEnd: '#1E293B',
@@ -59,7 +59,7 @@ export const THEME_COLORS = {
 };
 
 export type ColorScheme = keyof typeof THEME_COLORS;
-export type ThemeColors = (typeof THEME_COLORS)[ColorScheme];
+export type ThemeColors = typeof THEME_COLORS.light;
 export type ColorName = keyof ThemeColors;
 
 /** Each weight is its own family, because Android does not map fontWeight to a loaded font. */
