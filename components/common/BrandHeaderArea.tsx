@@ -9,7 +9,7 @@ import { BrandGradient } from './BrandGradient';
 
 interface BrandHeaderAreaProps {
   className?: string;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Extends the gradient behind the status bar, whose icons must then be dark in both themes. */

@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { Controller, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import {
+  Controller,
+  type Control,
+  type FieldPath,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -9,18 +15,22 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
+  /** Fields to validate again when this one changes. */
+  dependentFields?: FieldPath<Values>[];
 }
 
 /** A TextField bound to one string field of a react-hook-form form. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  dependentFields,
   ...fieldProps
 }: FormTextFieldProps<Values, Output>): ReactElement {
   return (
     <Controller
       control={control}
       name={name}
+      rules={{ deps: dependentFields }}
       render={({ field, fieldState }) => (
         <TextField
           ref={field.ref}

@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TONES } from './tones';
@@ -16,12 +17,19 @@ const NOTICE_TONES = {
 interface NoticeProps {
   message: string;
   tone?: keyof typeof NOTICE_TONES;
+  action?: { label: string; onPress: () => void };
   className?: string;
-  /** Details or an action, below the message. */
+  /** Details, below the message. */
   children?: ReactNode;
 }
 
-export function Notice({ message, tone = 'info', className, children }: NoticeProps): ReactElement {
+export function Notice({
+  message,
+  tone = 'info',
+  action,
+  className,
+  children,
+}: NoticeProps): ReactElement {
   const { color, backgroundClass, icon } = NOTICE_TONES[tone];
   return (
     <View className={clsx('flex-row gap-2.5 rounded-xl px-4 py-3', backgroundClass, className)}>
@@ -31,6 +39,14 @@ export function Notice({ message, tone = 'info', className, children }: NoticePr
           {message}
         </AppText>
         {children}
+        {action && (
+          <ActionButton
+            {...action}
+            variant="text"
+            size="small"
+            className="-my-2 -ml-4 self-start"
+          />
+        )}
       </View>
     </View>
   );

@@ -1,9 +1,79 @@
-import type { ReactElement } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { StackScreen } from '../../components/common/StackScreen';
+import { AuthScreen } from '../../components/auth/AuthScreen';
+import { ACCOUNT_EMAIL_PROPS, NEXT_FIELD_PROPS } from '../../components/auth/inputProps';
+import { SlugField } from '../../components/auth/SlugField';
+import { ActionButton } from '../../components/common/ActionButton';
+import { FormError } from '../../components/common/FormError';
+import { FormTextField } from '../../components/common/FormTextField';
+import { useOnlineSubmit } from '../../hooks/useOnlineSubmit';
+import { useServices } from '../../hooks/useServices';
+import { useSessionActions } from '../../hooks/useSession';
+import { MIN_PASSWORD_LENGTH, signUpSchema } from '../../utils/authSchemas';
+import { suggestSlug } from '../../utils/slug';
 
 export function SignUpScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <StackScreen title={t('tabs.profile')} />;
+  const { t } = useTranslation('auth');
+  const { apiBaseUrl } = useServices();
+  const { signUp } = useSessionActions();
+  const form = useForm({
+    resolver: zodResolver(signUpSchema),
+    defaultValues: { name: '', email: '', password: '', slug: '' },
+  });
+  const { control, setFocus, setValue, formState } = form;
+  const { submit, isSubmitting, errorMessage } = useOnlineSubmit(form, signUp);
+  const name = useWatch({ control, name: 'name' });
+  const isSlugTouched = Boolean(formState.touchedFields.slug);
+
+  const fillSuggestedSlug = useEffectEvent((suggestion: string) => {
+    if (!isSlugTouched) setValue('slug', suggestion, { shouldValidate: formState.isSubmitted });
+  });
+
+  useEffect(() => {
+    fillSuggestedSlug(suggestSlug(name));
+  }, [name]);
+
+  return (
+    <AuthScreen title={t('signUp.title')} subtitle={t('signUp.subtitle')} hasBackButton>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('fields.name')}
+        autoCapitalize="words"
+        autoComplete="name"
+        autoCorrect={false}
+        {...NEXT_FIELD_PROPS}
+        onSubmitEditing={() => setFocus('email')}
+      />
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('fields.email')}
+        {...ACCOUNT_EMAIL_PROPS}
+        {...NEXT_FIELD_PROPS}
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <FormTextField
+        control={control}
+        name="password"
+        label={t('fields.password')}
+        hint={t('fields.passwordHint', { min: MIN_PASSWORD_LENGTH })}
+        isPassword
+        autoComplete="new-password"
+        {...NEXT_FIELD_PROPS}
+        onSubmitEditing={() => setFocus('slug')}
+      />
+      <SlugField control={control} name="slug" baseUrl={apiBaseUrl} />
+      <FormError message={errorMessage} />
+      <ActionButton
+        label={t('signUp.submit')}
+        isLoading={isSubmitting}
+        onPress={submit}
+        className="mt-2"
+      />
+    </AuthScreen>
+  );
 }
