@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
+import { UpgradeDialog } from '../components/plan/UpgradeDialog';
 import { OfflineBanner } from '../components/sync/OfflineBanner';
 import { useAppFonts } from '../hooks/useAppFonts';
 import { useAppLanguage } from '../hooks/useAppLanguage';
@@ -33,6 +34,7 @@ function SignedInApp(): ReactElement {
     <OfflineBanner>
       <BottomSheetModalProvider>
         <SignedInStack />
+        <UpgradeDialog />
       </BottomSheetModalProvider>
     </OfflineBanner>
   );

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/common/Icon';
 import { FONT_FAMILIES } from '../constants/theme';
 import { useColorTokens } from '../hooks/useColorTokens';
+import { useUnreadEnquiryCount } from '../hooks/useUnreadEnquiries';
 import { VisitCalendarScreen } from '../screens/calendar/VisitCalendarScreen';
 import { LeadListScreen } from '../screens/leads/LeadListScreen';
 import { AgentProfileScreen } from '../screens/profile/AgentProfileScreen';
@@ -32,6 +33,7 @@ export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const colors = useColorTokens();
   const insets = useSafeAreaInsets();
+  const leadsBadgeOptions = useLeadsBadgeOptions();
 
   const screenOptions: BottomTabNavigationOptions = {
     headerShown: false,
@@ -68,7 +70,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen
         name="Leads"
         component={LeadListScreen}
-        options={buildTabOptions('Leads', t('tabs.leads'))}
+        options={{ ...buildTabOptions('Leads', t('tabs.leads')), ...leadsBadgeOptions }}
       />
       <Tab.Screen
         name="Profile"
@@ -77,6 +79,17 @@ export function TabNavigator(): ReactElement {
       />
     </Tab.Navigator>
   );
+}
+
+function useLeadsBadgeOptions(): BottomTabNavigationOptions {
+  const { t } = useTranslation(['common', 'leads']);
+  const count = useUnreadEnquiryCount();
+
+  if (count === 0) return {};
+  return {
+    tabBarBadge: count,
+    tabBarAccessibilityLabel: `${t('tabs.leads')}, ${t('leads:unreadEnquiries', { count })}`,
+  };
 }
 
 function buildTabOptions(name: keyof TabParamList, title: string): BottomTabNavigationOptions {

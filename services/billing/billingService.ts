@@ -1,28 +1,27 @@
-export interface Offer {
-  id: string;
-  title: string;
-  price: number;
-  currency: string;
-  periodMonths: number;
-}
+import type { DoorfolioApi, OfferResponse, SubscriptionResponse } from '../api/generated';
 
-export interface PlanStatus {
-  plan: 'free' | 'premium';
-  expiresAt: string | null;
-}
+export type Offer = OfferResponse;
+export type Subscription = SubscriptionResponse;
 
 /** Rejects `purchase` when the agent backs out of it, which is not a failure to report. */
 export class PurchaseCancelledError extends Error {
+  override readonly name = 'PurchaseCancelledError';
+
   constructor(offerId: string) {
     super(`Purchase of offer ${offerId} was cancelled`);
-    this.name = 'PurchaseCancelledError';
   }
 }
 
+/** A method that fails rejects with an ApiError, whose message the app shows. */
 export interface BillingService {
-  getOffers(): Promise<Offer[]>;
-  /** Resolves with the plan now in force, which is still `free` while payment is pending. */
-  purchase(offerId: string): Promise<PlanStatus>;
-  restore(): Promise<PlanStatus>;
-  manage(): Promise<PlanStatus>;
+  getOffers: () => Promise<Offer[]>;
+  /** Resolves with the plan now in force, which is unchanged while payment is pending. */
+  purchase: (offerId: string) => Promise<Subscription>;
+  restore: () => Promise<Subscription>;
+  manage: () => Promise<Subscription>;
+}
+
+export async function fetchSubscription(api: DoorfolioApi): Promise<Subscription> {
+  const { data: agent } = await api.getAgent();
+  return { plan: agent.plan, expiresAt: agent.planExpiresAt };
 }

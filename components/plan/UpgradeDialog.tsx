@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePlan } from '../../hooks/usePlan';
+import { useUpgradePrompt } from '../../hooks/useUpgradePrompt';
+import { ConfirmDialog } from '../common/ConfirmDialog';
+
+/** Opens over any screen when an action reaches a plan limit. */
+export function UpgradeDialog(): ReactElement | null {
+  const { t } = useTranslation('plan');
+  const navigation = useNavigation();
+  const { tier } = usePlan();
+  const { message, dismiss } = useUpgradePrompt();
+
+  function openPlanScreen(): void {
+    dismiss();
+    navigation.navigate('Plan');
+  }
+
+  if (message === null) return null;
+  return (
+    <ConfirmDialog
+      isVisible
+      title={t('limitDialog.title')}
+      message={message}
+      confirmLabel={tier === 'free' ? t('upgrade') : t('limitDialog.viewPlan')}
+      cancelLabel={t('limitDialog.dismiss')}
+      onConfirm={openPlanScreen}
+      onCancel={dismiss}
+    />
+  );
+}
