@@ -1,3 +1,76 @@
 import type { profile as english } from '../en/profile';
 
-export const profile: typeof english = {};
+export const profile: typeof english = {
+  link: {
+    title: 'Seu minissite',
+    open: 'Abrir seu minissite',
+    shareMessage: 'Confira meus imóveis:',
+  },
+  missingPhone: {
+    message: 'Os clientes precisam do seu telefone para ligar ou mandar mensagem pelo minissite.',
+    action: 'Adicionar telefone',
+  },
+  photo: {
+    title: 'Foto do perfil',
+    change: 'Alterar foto do perfil',
+    camera: 'Câmera',
+    gallery: 'Galeria',
+    updated: 'Foto atualizada',
+    failed: 'A foto não foi enviada. {{reason}}',
+  },
+  form: {
+    title: 'Editar perfil',
+    publicSection: 'O que os clientes veem',
+    bio: 'Apresentação',
+    bioPlaceholder: 'Onde você atua e como ajuda seus clientes',
+    phone: 'Telefone de contato',
+    phoneHint: 'Usado nos botões de WhatsApp e Ligar.',
+    licenceNumber: 'CRECI',
+    licenceNumberHint: 'Aparece nas suas páginas e folhetos.',
+    regionSection: 'Idioma e região',
+    language: 'Idioma',
+    languageHint: 'Vale para o app e para o seu minissite.',
+    country: 'País',
+    currency: 'Moeda',
+    currencyHint: 'Para novos imóveis e orçamentos de clientes. Os valores nunca são convertidos.',
+    timeZone: 'Fuso horário',
+    timeZoneHint: 'As estatísticas contam os dias neste fuso.',
+    saved: 'Perfil salvo',
+  },
+  slugWarning: {
+    title: 'Alterar seu link?',
+    message:
+      'Os links de perfil e de imóveis que você já compartilhou vão parar de funcionar, inclusive os QR codes de folhetos impressos.',
+    confirm: 'Alterar link',
+  },
+  style: {
+    title: 'Estilo do minissite',
+    primary: 'Cor principal',
+    accent: 'Cor de destaque',
+    background: 'Fundo',
+    light: 'Claro',
+    dark: 'Escuro',
+    colorInvalid: 'Informe a cor como #RRGGBB, por exemplo #1E6B52.',
+    lowContrast:
+      'Contraste baixo: texto branco fica difícil de ler nesta cor, então seus botões usarão texto escuro.',
+    saved: 'Estilo salvo',
+    preview: {
+      label: 'Prévia do seu minissite',
+      noProperty: 'Seus imóveis aparecem aqui',
+    },
+    swatches: {
+      blue: 'Azul',
+      navy: 'Azul-marinho',
+      green: 'Verde',
+      terracotta: 'Terracota',
+      wine: 'Vinho',
+      purple: 'Roxo',
+      mint: 'Menta',
+      sky: 'Azul-celeste',
+      gold: 'Dourado',
+      coral: 'Coral',
+      pink: 'Rosa',
+      sand: 'Areia',
+    },
+  },
+};

@@ -1,14 +1,73 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
 
-import { PageTitle } from '../../components/common/PageTitle';
-import { TabScreen } from '../../components/common/TabScreen';
+import { Hero } from '../../components/common/Hero';
+import { MenuCard } from '../../components/common/MenuCard';
+import { MenuRow } from '../../components/common/MenuRow';
+import { Notice } from '../../components/common/Notice';
+import { StatusBarBackdrop } from '../../components/common/StatusBarBackdrop';
+import { SyncRefreshControl } from '../../components/common/SyncRefreshControl';
+import { AgentPhotoEditor } from '../../components/profile/AgentPhotoEditor';
+import { AgentSummary } from '../../components/profile/AgentSummary';
+import { MiniSiteLinkCard } from '../../components/profile/MiniSiteLinkCard';
+import { UnsyncedChangesNotice } from '../../components/sync/UnsyncedChangesNotice';
+import { usePlan } from '../../hooks/usePlan';
+import { useAgent } from '../../hooks/useRecords';
+import type { TabScreenProps } from '../../navigation/routes';
 
-export function AgentProfileScreen(): ReactElement {
-  const { t } = useTranslation();
+export function AgentProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactElement {
+  const { t } = useTranslation(['profile', 'plan', 'settings']);
+  const agent = useAgent();
+  const { tier } = usePlan();
+
   return (
-    <TabScreen>
-      <PageTitle title={t('tabs.profile')} />
-    </TabScreen>
+    <View className="flex-1 bg-background">
+      <ScrollView refreshControl={<SyncRefreshControl />}>
+        <Hero className="h-24" />
+        <View className="-mt-16 gap-3 px-6 pb-4">
+          <AgentPhotoEditor />
+          <AgentSummary agent={agent} />
+        </View>
+        <UnsyncedChangesNotice />
+        <View className="gap-4 px-6 pb-6">
+          {agent.phone === null && (
+            <Notice
+              tone="warning"
+              message={t('missingPhone.message')}
+              action={{
+                label: t('missingPhone.action'),
+                onPress: () => navigation.navigate('ProfileForm'),
+              }}
+            />
+          )}
+          <MiniSiteLinkCard />
+          <MenuCard>
+            <MenuRow
+              icon="person-outline"
+              label={t('form.title')}
+              onPress={() => navigation.navigate('ProfileForm')}
+            />
+            <MenuRow
+              icon="color-palette-outline"
+              label={t('style.title')}
+              onPress={() => navigation.navigate('MiniSiteStyle')}
+            />
+            <MenuRow
+              icon="diamond-outline"
+              label={t('plan:title')}
+              value={t(`plan:tier.${tier}`)}
+              onPress={() => navigation.navigate('Plan')}
+            />
+            <MenuRow
+              icon="settings-outline"
+              label={t('settings:title')}
+              onPress={() => navigation.navigate('Settings')}
+            />
+          </MenuCard>
+        </View>
+      </ScrollView>
+      <StatusBarBackdrop />
+    </View>
   );
 }

@@ -1,9 +1,83 @@
-import type { ReactElement } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import isEmpty from 'lodash/isEmpty';
+import { useState, type ReactElement } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { StackScreen } from '../../components/common/StackScreen';
+import { ActionButton } from '../../components/common/ActionButton';
+import { ChipSelectField } from '../../components/common/ChipSelectField';
+import { FormScreen } from '../../components/common/FormScreen';
+import { Notice } from '../../components/common/Notice';
+import { ColorField } from '../../components/profile/ColorField';
+import { MiniSitePreview } from '../../components/profile/MiniSitePreview';
+import { ACCENT_SWATCHES, PRIMARY_SWATCHES } from '../../constants/miniSiteSwatches';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useRecordActions } from '../../hooks/useRecordActions';
+import { useAgent } from '../../hooks/useRecords';
+import type { ScreenProps } from '../../navigation/routes';
+import { showFailureToast, showInvalidFormToast, showToast } from '../../services/toast';
+import { getChangedFields } from '../../utils/changedFields';
+import { hasLowContrast, normalizeHexColor } from '../../utils/colorContrast';
+import { miniSiteThemeSchema } from '../../utils/miniSiteThemeSchema';
+import type { Agent } from '../../utils/records';
 
-export function MiniSiteStyleScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <StackScreen title={t('tabs.profile')} />;
+export function MiniSiteStyleScreen({ navigation }: ScreenProps<'MiniSiteStyle'>): ReactElement {
+  const { t } = useTranslation(['profile', 'common']);
+  const agent = useAgent();
+  const { updateRecord } = useRecordActions();
+  const [initialTheme] = useState(agent.theme);
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(miniSiteThemeSchema),
+    defaultValues: initialTheme,
+  });
+  const discardGuard = useDiscardGuard(formState.isDirty);
+  const [primaryText, accentText] = useWatch({ control, name: ['primary', 'accent'] });
+  const { field: mode } = useController({ control, name: 'mode' });
+  const previewTheme = {
+    primary: normalizeHexColor(primaryText) ?? initialTheme.primary,
+    accent: normalizeHexColor(accentText) ?? initialTheme.accent,
+    mode: mode.value,
+  };
+
+  async function saveTheme(theme: Agent['theme']): Promise<void> {
+    const changes = getChangedFields(initialTheme, theme);
+    if (!isEmpty(changes)) await updateRecord('agent', agent.id, { theme: changes });
+    showToast(t('style.saved'));
+    discardGuard.allowLeaving();
+    navigation.goBack();
+  }
+
+  function submitForm(): void {
+    handleSubmit(saveTheme, showInvalidFormToast)().catch(showFailureToast);
+  }
+
+  return (
+    <FormScreen
+      title={t('style.title')}
+      discardGuard={discardGuard}
+      footer={
+        <ActionButton
+          label={t('common:actions.save')}
+          isLoading={formState.isSubmitting}
+          onPress={submitForm}
+          className="flex-1"
+        />
+      }>
+      <MiniSitePreview theme={previewTheme} />
+      <ColorField control={control} name="primary" swatches={PRIMARY_SWATCHES} />
+      {hasLowContrast(previewTheme.primary) && (
+        <Notice tone="warning" message={t('style.lowContrast')} className="-mt-3" />
+      )}
+      <ColorField control={control} name="accent" swatches={ACCENT_SWATCHES} />
+      <ChipSelectField
+        label={t('style.background')}
+        options={[
+          { value: 'light', label: t('style.light'), icon: 'sunny-outline' },
+          { value: 'dark', label: t('style.dark'), icon: 'moon-outline' },
+        ]}
+        value={mode.value}
+        onChange={mode.onChange}
+      />
+    </FormScreen>
+  );
 }

@@ -1,9 +1,85 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StackScreen } from '../../components/common/StackScreen';
+import { SlugField } from '../../components/auth/SlugField';
+import { ActionButton } from '../../components/common/ActionButton';
+import { ConfirmDialog } from '../../components/common/ConfirmDialog';
+import { FormScreen } from '../../components/common/FormScreen';
+import { FormTextField } from '../../components/common/FormTextField';
+import { Section } from '../../components/common/Section';
+import { RegionFields } from '../../components/profile/RegionFields';
+import { useProfileForm } from '../../hooks/useProfileForm';
+import { usePublicUrls } from '../../hooks/usePublicUrls';
+import { useAgent } from '../../hooks/useRecords';
+import { MAX_BIO_LENGTH } from '../../utils/profileSchema';
 
 export function ProfileFormScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <StackScreen title={t('tabs.profile')} />;
+  const { t } = useTranslation(['profile', 'auth', 'common']);
+  const agent = useAgent();
+  const { baseUrl } = usePublicUrls();
+  const { form, discardGuard, submit, slugWarning } = useProfileForm();
+  const { control, formState } = form;
+
+  return (
+    <FormScreen
+      title={t('form.title')}
+      discardGuard={discardGuard}
+      footer={
+        <ActionButton
+          label={t('common:actions.save')}
+          isLoading={formState.isSubmitting}
+          onPress={submit}
+          className="flex-1"
+        />
+      }>
+      <Section title={t('form.publicSection')}>
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('auth:fields.name')}
+          isRequired
+          autoCapitalize="words"
+          autoComplete="name"
+          autoCorrect={false}
+        />
+        <FormTextField
+          control={control}
+          name="bio"
+          label={t('form.bio')}
+          placeholder={t('form.bioPlaceholder')}
+          multiline
+          characterLimit={MAX_BIO_LENGTH}
+        />
+        <FormTextField
+          control={control}
+          name="phone"
+          label={t('form.phone')}
+          hint={t('form.phoneHint')}
+          keyboardType="phone-pad"
+          autoComplete="tel"
+        />
+        <FormTextField
+          control={control}
+          name="licenceNumber"
+          label={t('form.licenceNumber')}
+          hint={t('form.licenceNumberHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <SlugField control={control} name="slug" baseUrl={baseUrl} currentSlug={agent.slug} />
+      </Section>
+      <Section title={t('form.regionSection')}>
+        <RegionFields form={form} />
+      </Section>
+      <ConfirmDialog
+        isVisible={slugWarning.isVisible}
+        title={t('slugWarning.title')}
+        message={t('slugWarning.message')}
+        confirmLabel={t('slugWarning.confirm')}
+        isDestructive
+        onConfirm={slugWarning.confirm}
+        onCancel={slugWarning.dismiss}
+      />
+    </FormScreen>
+  );
 }

@@ -79,8 +79,7 @@ export interface DownloadRequest {
 }
 
 export type DownloadResult =
-  | { isSaved: true; uri: string }
-  | { isSaved: false; status: number; body: unknown };
+  { isSaved: true; uri: string } | { isSaved: false; status: number; body: unknown };
 
 export interface FileDownloads {
   /** Streams a 2xx response to a cache file. Rejects if the transfer fails or is aborted. */

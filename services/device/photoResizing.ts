@@ -1,8 +1,4 @@
-import {
-  ImageManipulator,
-  SaveFormat,
-  type ImageManipulatorContext,
-} from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator';
 
 const MAX_LONG_EDGE_PIXELS = 1600;
 const JPEG_QUALITY = 0.8;
