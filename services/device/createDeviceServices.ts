@@ -22,10 +22,10 @@ function getAppVersion(): string {
   return nativeBuildVersion === null ? version : `${version} (${nativeBuildVersion})`;
 }
 
-export function createDeviceServices(bugsnagApiKey: string | null): DeviceServices {
+export function createDeviceServices(options: { bugsnagApiKey: string | null }): DeviceServices {
   // The order matters: Bugsnag subscribes to NetInfo, which must be configured first.
   const connectivity = createConnectivity();
-  const crashReporter = startCrashReporter(bugsnagApiKey);
+  const crashReporter = startCrashReporter(options.bugsnagApiKey);
 
   return {
     tokenStorage,
