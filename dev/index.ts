@@ -1,0 +1,19 @@
+// The entry of `npm run dev`: the real app on a real phone, with FakeBilling handed in.
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '../App';
+import { getApiBaseUrl } from '../config/environment';
+import type { AppServices } from '../services/appServices';
+import { openDeviceDatabase } from '../services/database/deviceDatabase';
+import { createDeviceServices } from '../services/device/createDeviceServices';
+import { FakeBilling } from './FakeBilling';
+
+const services: AppServices = {
+  ...createDeviceServices({ bugsnagApiKey: null }),
+  apiBaseUrl: getApiBaseUrl(),
+  database: openDeviceDatabase(),
+  createBillingService: (api) => new FakeBilling(api),
+};
+
+registerRootComponent(() => createElement(App, { services }));

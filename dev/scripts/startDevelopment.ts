@@ -1,0 +1,90 @@
+// Usage: npm run dev [-- --host ADDRESS --server-port 8000 --expo-port 8081]
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { networkInterfaces } from 'node:os';
+import { parseArgs } from 'node:util';
+
+import { findLanAddress } from './lanAddress';
+import { probePort } from './ports';
+import {
+  EXPO_CLI_PATH,
+  EXPO_OFFLINE_ENVIRONMENT,
+  PROJECT_DIRECTORY,
+  runScript,
+  stopProcess,
+} from './processes';
+import { LOOPBACK_ADDRESS, startServer } from './serverProcess';
+
+interface DevelopmentOptions {
+  /** The address that the phone connects to. */
+  host: string;
+  bindAddress: string;
+  serverPort: string;
+  expoPort: string;
+}
+
+function parseOptions(): DevelopmentOptions {
+  const { values } = parseArgs({
+    options: {
+      host: { type: 'string' },
+      'server-port': { type: 'string', default: '8000' },
+      'expo-port': { type: 'string', default: '8081' },
+    },
+  });
+  return {
+    host: values.host ?? findLanAddress(networkInterfaces()) ?? LOOPBACK_ADDRESS,
+    bindAddress: values.host ?? '0.0.0.0',
+    serverPort: values['server-port'],
+    expoPort: values['expo-port'],
+  };
+}
+
+async function requireFreePort(address: string, port: string, optionName: string): Promise<void> {
+  try {
+    await probePort(address, Number(port));
+  } catch (cause) {
+    throw new Error(
+      `Cannot listen on ${address}:${port}. Free the port, or run \`npm run dev -- ${optionName} PORT\`.`,
+      { cause }
+    );
+  }
+}
+
+function startExpo({ host, expoPort }: DevelopmentOptions, apiUrl: string): ChildProcess {
+  return spawn(process.execPath, [EXPO_CLI_PATH, 'start', 'dev', '--port', expoPort], {
+    cwd: PROJECT_DIRECTORY,
+    // Expo needs the terminal for its QR code and keyboard commands.
+    stdio: 'inherit',
+    env: {
+      ...EXPO_OFFLINE_ENVIRONMENT,
+      ...process.env,
+      EXPO_PUBLIC_API_URL: apiUrl,
+      REACT_NATIVE_PACKAGER_HOSTNAME: host,
+    },
+  });
+}
+
+/** Stops every child as soon as one of them exits or this process receives a stop signal. */
+async function superviseProcesses(children: ChildProcess[]): Promise<void> {
+  const [exitCodeOrSignal] = await Promise.race<unknown[]>([
+    ...children.map((child) => once(child, 'exit')),
+    ...['SIGINT', 'SIGTERM', 'SIGHUP'].map((signal) => once(process, signal)),
+  ]);
+  await Promise.all(children.map(stopProcess));
+  process.exitCode = typeof exitCodeOrSignal === 'number' ? exitCodeOrSignal : 0;
+}
+
+async function startDevelopment(): Promise<void> {
+  const options = parseOptions();
+  await requireFreePort(options.bindAddress, options.serverPort, '--server-port');
+  await requireFreePort(options.bindAddress, options.expoPort, '--expo-port');
+
+  const server = await startServer({
+    url: `http://${options.host}:${options.serverPort}`,
+    commandArguments: ['--host', options.bindAddress, '--port', options.serverPort],
+    stdout: 'inherit',
+  });
+  await superviseProcesses([server.child, startExpo(options, server.url)]);
+}
+
+runScript(startDevelopment);
