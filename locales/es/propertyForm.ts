@@ -1,3 +1,121 @@
 import type { propertyForm as english } from '../en/propertyForm';
 
-export const propertyForm: typeof english = {};
+export const propertyForm: typeof english = {
+  newTitle: 'Nueva propiedad',
+  editTitle: 'Editar propiedad',
+  saveDraft: 'Guardar borrador',
+  publish: 'Publicar',
+  draftSaved: 'Borrador guardado',
+  saved: 'Propiedad guardada',
+  published: 'Propiedad publicada',
+  notPublished: 'Se guardó como borrador, pero no se publicó. {{reason}}',
+  deleted: 'Esta propiedad se eliminó y ya no se puede editar.',
+  sections: {
+    photos: 'Fotos',
+    listing: 'Anuncio',
+    price: 'Precio',
+    features: 'Superficie y ambientes',
+    address: 'Dirección',
+  },
+  fields: {
+    title: 'Título',
+    titlePlaceholder: 'Casa luminosa junto al parque',
+    propertyType: 'Tipo de propiedad',
+    transaction: 'Tipo de operación',
+    salePrice: 'Precio de venta',
+    rentPrice: 'Precio de alquiler',
+    perMonth: '/mes',
+    currency: 'Moneda',
+    areaM2: 'Superficie',
+    readAs: 'Se muestra como {{amount}}',
+    bedrooms: 'Dormitorios',
+    bathrooms: 'Baños',
+    parking: 'Estaciona\u00ADmientos',
+    street: 'Calle',
+    number: 'Número',
+    neighbourhood: 'Barrio',
+    city: 'Ciudad',
+    state: 'Estado o provincia',
+    postalCode: 'Código postal',
+    showFullAddress: 'Mostrar dirección completa',
+    fullAddressShown: 'Los clientes también ven la calle, el número y el código postal.',
+    fullAddressHidden: 'Los clientes solo ven el barrio, la ciudad y el estado o provincia.',
+    description: 'Descripción',
+    descriptionPlaceholder: '¿Por qué vale la pena visitar esta propiedad?',
+  },
+  missing: {
+    title: 'Escribe un título.',
+    photo: 'Agrega al menos una foto para publicar.',
+    transaction: 'Elige venta, alquiler o ambos.',
+    salePrice: 'Escribe un precio de venta mayor que cero.',
+    rentPrice: 'Escribe un precio de alquiler mayor que cero.',
+    areaM2: 'Escribe una superficie mayor que cero.',
+    city: 'Escribe la ciudad.',
+  },
+  malformed: {
+    salePrice: 'Escribe un precio como 150000.',
+    rentPrice: 'Escribe un precio como 2500,50.',
+    areaM2: 'Escribe una superficie como 72,5.',
+  },
+  tooLarge: 'Este número es demasiado grande.',
+  photos: {
+    count: '{{photoCount}} de {{limit}}',
+    camera: 'Cámara',
+    gallery: 'Galería',
+    preparing: 'Preparando fotos…',
+    emptyHint: 'La primera foto es la portada.',
+    reorderHint: 'Mantén y arrastra para reordenar, o toca una foto para ver las opciones.',
+    cover: 'Portada',
+    name: 'Foto {{position}}',
+    remove: 'Quitar foto {{position}}',
+    retry: 'Reintentar foto {{position}}',
+    makeCover: 'Usar como portada',
+    moveEarlier: 'Mover antes',
+    moveLater: 'Mover después',
+    uploading: 'Subiendo foto {{position}}',
+    uploadState: {
+      pending: 'Aún sin subir',
+      uploaded: 'Subida',
+      failed: 'Error al subir',
+    },
+    pickerFailed: {
+      camera: 'No se pudo abrir la cámara. Prueba con la galería.',
+      gallery: 'No se pudieron abrir esas fotos. Inténtalo de nuevo.',
+    },
+    recoveryFailed: 'No se pudo recuperar la última foto. Agrégala de nuevo.',
+    notAdded_one:
+      'No se pudo agregar {{count}} archivo. No es una foto, o tu teléfono no tiene espacio.',
+    notAdded_other:
+      'No se pudieron agregar {{count}} archivos. No son fotos, o tu teléfono no tiene espacio.',
+  },
+  uploads: {
+    running_one: 'Subiendo {{count}} foto…',
+    running_other: 'Subiendo {{count}} fotos…',
+    offline_one:
+      '{{count}} foto no se puede subir sin conexión. Queda en este teléfono hasta que te reconectes.',
+    offline_other:
+      '{{count}} fotos no se pueden subir sin conexión. Quedan en este teléfono hasta que te reconectes.',
+    incomplete: 'Reintenta o quita las fotos que no se subieron.',
+    failed_one: '{{count}} foto no se subió. {{reason}}',
+    failed_other: '{{count}} fotos no se subieron. {{reason}}',
+  },
+  permission: {
+    camera: {
+      title: 'Permite el acceso a la cámara',
+      message:
+        'Doorfolio necesita la cámara para tomar tus fotos. Permítelo en los ajustes o elige fotos de la galería.',
+    },
+    gallery: {
+      title: 'Permite el acceso a las fotos',
+      message:
+        'Doorfolio necesita tu galería para agregar las fotos que elijas. Permítelo en los ajustes o usa la cámara.',
+    },
+  },
+  phonePrompt: {
+    title: 'Agrega un teléfono de contacto',
+    message:
+      'Tu anuncio ya está publicado. Agrega un teléfono para que los clientes te llamen o te escriban por WhatsApp.',
+    confirm: 'Agregar teléfono',
+  },
+  notNow: 'Ahora no',
+};

@@ -1,3 +1,121 @@
 import type { propertyForm as english } from '../en/propertyForm';
 
-export const propertyForm: typeof english = {};
+export const propertyForm: typeof english = {
+  newTitle: 'Novo imóvel',
+  editTitle: 'Editar imóvel',
+  saveDraft: 'Salvar rascunho',
+  publish: 'Publicar',
+  draftSaved: 'Rascunho salvo',
+  saved: 'Imóvel salvo',
+  published: 'Imóvel publicado',
+  notPublished: 'Salvo como rascunho, mas não publicado. {{reason}}',
+  deleted: 'Este imóvel foi excluído e não pode mais ser editado.',
+  sections: {
+    photos: 'Fotos',
+    listing: 'Anúncio',
+    price: 'Preço',
+    features: 'Área e cômodos',
+    address: 'Endereço',
+  },
+  fields: {
+    title: 'Título',
+    titlePlaceholder: 'Apartamento perto do parque',
+    propertyType: 'Tipo de imóvel',
+    transaction: 'Tipo de negócio',
+    salePrice: 'Preço de venda',
+    rentPrice: 'Valor do aluguel',
+    perMonth: '/mês',
+    currency: 'Moeda',
+    areaM2: 'Área',
+    readAs: 'Aparece como {{amount}}',
+    bedrooms: 'Quartos',
+    bathrooms: 'Banheiros',
+    parking: 'Vagas',
+    street: 'Rua',
+    number: 'Número',
+    neighbourhood: 'Bairro',
+    city: 'Cidade',
+    state: 'Estado',
+    postalCode: 'CEP',
+    showFullAddress: 'Mostrar endereço completo',
+    fullAddressShown: 'Os clientes também veem a rua, o número e o CEP.',
+    fullAddressHidden: 'Os clientes veem apenas o bairro, a cidade e o estado.',
+    description: 'Descrição',
+    descriptionPlaceholder: 'O que faz este imóvel valer a visita?',
+  },
+  missing: {
+    title: 'Informe um título.',
+    photo: 'Adicione pelo menos uma foto para publicar.',
+    transaction: 'Escolha venda, aluguel ou ambos.',
+    salePrice: 'Informe um preço de venda maior que zero.',
+    rentPrice: 'Informe um valor de aluguel maior que zero.',
+    areaM2: 'Informe uma área maior que zero.',
+    city: 'Informe a cidade.',
+  },
+  malformed: {
+    salePrice: 'Informe um preço como 150.000.',
+    rentPrice: 'Informe um valor como 2.500,50.',
+    areaM2: 'Informe uma área como 72,5.',
+  },
+  tooLarge: 'Este número é grande demais.',
+  photos: {
+    count: '{{photoCount}} de {{limit}}',
+    camera: 'Câmera',
+    gallery: 'Galeria',
+    preparing: 'Preparando fotos…',
+    emptyHint: 'A primeira foto é a capa.',
+    reorderHint: 'Segure e arraste para reordenar, ou toque em uma foto para ver as opções.',
+    cover: 'Capa',
+    name: 'Foto {{position}}',
+    remove: 'Remover foto {{position}}',
+    retry: 'Reenviar foto {{position}}',
+    makeCover: 'Usar como capa',
+    moveEarlier: 'Mover para antes',
+    moveLater: 'Mover para depois',
+    uploading: 'Enviando foto {{position}}',
+    uploadState: {
+      pending: 'Ainda não enviada',
+      uploaded: 'Enviada',
+      failed: 'Falha no envio',
+    },
+    pickerFailed: {
+      camera: 'Não foi possível abrir a câmera. Tente a galeria.',
+      gallery: 'Não foi possível abrir essas fotos. Tente de novo.',
+    },
+    recoveryFailed: 'Não foi possível recuperar a última foto. Adicione-a de novo.',
+    notAdded_one:
+      '{{count}} arquivo não foi adicionado. Ele não é uma foto, ou o celular está sem espaço.',
+    notAdded_other:
+      '{{count}} arquivos não foram adicionados. Eles não são fotos, ou o celular está sem espaço.',
+  },
+  uploads: {
+    running_one: 'Enviando {{count}} foto…',
+    running_other: 'Enviando {{count}} fotos…',
+    offline_one:
+      '{{count}} foto não pode ser enviada sem conexão. Ela fica neste celular até você se reconectar.',
+    offline_other:
+      '{{count}} fotos não podem ser enviadas sem conexão. Elas ficam neste celular até você se reconectar.',
+    incomplete: 'Reenvie ou remova as fotos que não foram enviadas.',
+    failed_one: '{{count}} foto não foi enviada. {{reason}}',
+    failed_other: '{{count}} fotos não foram enviadas. {{reason}}',
+  },
+  permission: {
+    camera: {
+      title: 'Permita o acesso à câmera',
+      message:
+        'O Doorfolio precisa da câmera para tirar suas fotos. Permita o acesso nas configurações ou escolha fotos da galeria.',
+    },
+    gallery: {
+      title: 'Permita o acesso às fotos',
+      message:
+        'O Doorfolio precisa da galeria para adicionar as fotos que você escolher. Permita o acesso nas configurações ou use a câmera.',
+    },
+  },
+  phonePrompt: {
+    title: 'Adicione um telefone de contato',
+    message:
+      'Seu anúncio está no ar. Adicione um telefone para os clientes ligarem ou chamarem no WhatsApp.',
+    confirm: 'Adicionar telefone',
+  },
+  notNow: 'Agora não',
+};
