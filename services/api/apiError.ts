@@ -1,0 +1,62 @@
+import { t } from 'i18next';
+import { z } from 'zod';
+
+const errorBodySchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  fieldErrors: z.record(z.string(), z.string()),
+});
+
+/** The code of a response that a proxy or captive portal sent instead of the server. */
+export const UNEXPECTED_RESPONSE_CODE = 'unexpected_response';
+
+type ApiErrorDetails = z.infer<typeof errorBodySchema> & { status: number | null };
+
+/** A failed request. `message` and `fieldErrors` are translated and can be shown as they are. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+  /** Null if no response arrived. */
+  readonly status: number | null;
+  readonly code: string;
+  readonly fieldErrors: Record<string, string>;
+
+  constructor({ status, code, message, fieldErrors }: ApiErrorDetails) {
+    super(message);
+    this.status = status;
+    this.code = code;
+    this.fieldErrors = fieldErrors;
+  }
+}
+
+function createLocalError(code: string, message: string, status: number | null = null): ApiError {
+  return new ApiError({ status, code, message, fieldErrors: {} });
+}
+
+export function createOfflineError(): ApiError {
+  return createLocalError('offline', t('sync:errors.offline'));
+}
+
+/** `status` is null if no response arrived. */
+export function createResponseError(status: number | null, body?: unknown): ApiError {
+  if (status === null) {
+    return createLocalError('no_response', t('sync:errors.noResponse'));
+  }
+  const { data: errorBody } = errorBodySchema.safeParse(body);
+  return errorBody
+    ? new ApiError({ status, ...errorBody })
+    : createLocalError(UNEXPECTED_RESPONSE_CODE, t('sync:errors.unexpectedResponse'), status);
+}
+
+/** Replaces the technical message of any other exception with a general one. */
+export function convertToApiError(error: unknown): ApiError {
+  return error instanceof ApiError ? error : createLocalError('unknown', t('sync:errors.unknown'));
+}
+
+export function getErrorMessage(error: unknown): string {
+  return convertToApiError(error).message;
+}
+
+/** Whether the same request can succeed later without any change. */
+export function isTransientError({ status, code }: ApiError): boolean {
+  return status === null || status === 429 || status >= 500 || code === UNEXPECTED_RESPONSE_CODE;
+}
