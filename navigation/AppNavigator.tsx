@@ -4,7 +4,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
 import { UpgradeDialog } from '../components/plan/UpgradeDialog';
-import { OfflineBanner } from '../components/sync/OfflineBanner';
+import { OfflineBannerLayout } from '../components/sync/OfflineBannerLayout';
 import { useAppFonts } from '../hooks/useAppFonts';
 import { useAppLanguage } from '../hooks/useAppLanguage';
 import { useSessionStatus } from '../hooks/useSession';
@@ -31,11 +31,11 @@ export function AppNavigator(): ReactElement | null {
 
 function SignedInApp(): ReactElement {
   return (
-    <OfflineBanner>
+    <OfflineBannerLayout>
       <BottomSheetModalProvider>
         <SignedInStack />
         <UpgradeDialog />
       </BottomSheetModalProvider>
-    </OfflineBanner>
+    </OfflineBannerLayout>
   );
 }

@@ -1,0 +1,65 @@
+import { useCallback, useRef, useState } from 'react';
+
+import { ApiError, convertToApiError, createOfflineError } from '../services/api/apiError';
+import { useAppData } from './useAppData';
+import { useStableCallback } from './useStableCallback';
+
+export interface OnlineAction<Arguments extends unknown[]> {
+  /** Resolves to whether the action succeeded. A call made while it runs is ignored. */
+  run: (...args: Arguments) => Promise<boolean>;
+  isRunning: boolean;
+  /** The last run's failure. A plan limit opens the Upgrade prompt instead. */
+  error: ApiError | null;
+  clearError: () => void;
+}
+
+/** Wraps an action that needs a connection and is never queued, such as signing in. */
+export function useOnlineAction<Arguments extends unknown[]>(
+  action: (...args: Arguments) => Promise<unknown>,
+  { onError }: { onError?: (error: ApiError) => void } = {}
+): OnlineAction<Arguments> {
+  const { services, connectionStore, upgradePromptStore } = useAppData();
+  const [isRunning, setIsRunning] = useState(false);
+  const [error, setError] = useState<ApiError | null>(null);
+  // A second tap can arrive before the render that shows isRunning.
+  const isRunningRef = useRef(false);
+
+  function handleFailure(cause: unknown): void {
+    if (!(cause instanceof ApiError)) {
+      services.crashReporter.reportError(cause);
+    }
+    const apiError = convertToApiError(cause);
+    if (apiError.status === 402) {
+      upgradePromptStore.getState().show(apiError.message);
+    } else {
+      setError(apiError);
+      onError?.(apiError);
+    }
+  }
+
+  const run = useStableCallback(async (...args: Arguments) => {
+    if (isRunningRef.current) {
+      return false;
+    }
+    isRunningRef.current = true;
+    setIsRunning(true);
+    setError(null);
+    try {
+      if (!connectionStore.getState().isConnected) {
+        throw createOfflineError();
+      }
+      await action(...args);
+      return true;
+    } catch (cause) {
+      handleFailure(cause);
+      return false;
+    } finally {
+      isRunningRef.current = false;
+      setIsRunning(false);
+    }
+  });
+
+  const clearError = useCallback(() => setError(null), []);
+
+  return { run, isRunning, error, clearError };
+}

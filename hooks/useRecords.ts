@@ -1,0 +1,39 @@
+import { useMemo } from 'react';
+
+import { selectSyncState } from '../sync/syncState';
+import { getAgent } from '../utils/recordMaps';
+import type { Agent, RecordOf, RecordType } from '../utils/records';
+import { useCacheState } from './useAppData';
+import { useIsOnline } from './useSync';
+
+// These hooks include pending edits. A record keeps its identity until its content changes.
+
+export function useAgent(): Agent {
+  return useCacheState((state) => getAgent(state.records));
+}
+
+export function useRecord<T extends RecordType>(
+  recordType: T,
+  id: string | null | undefined
+): RecordOf<T> | undefined {
+  return useCacheState((state) => (id ? state.records[recordType].get(id) : undefined));
+}
+
+export function useRecordMap<T extends RecordType>(
+  recordType: T
+): ReadonlyMap<string, RecordOf<T>> {
+  return useCacheState((state) => state.records[recordType]);
+}
+
+/** The order is unspecified. */
+export function useRecords<T extends RecordType>(recordType: T): readonly RecordOf<T>[] {
+  const recordMap = useRecordMap(recordType);
+  return useMemo(() => [...recordMap.values()], [recordMap]);
+}
+
+/** True while an empty list means "not loaded yet" and not "no records". */
+export function useIsFirstSyncPending(): boolean {
+  const isCacheComplete = useCacheState((state) => selectSyncState(state)?.isCacheComplete);
+  const isOnline = useIsOnline();
+  return isOnline && !isCacheComplete;
+}

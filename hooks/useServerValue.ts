@@ -1,0 +1,46 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+
+import { getErrorMessage } from '../services/api/apiError';
+import type { DoorfolioApi } from '../services/api/generated';
+import { useAccount } from './useAppData';
+import { useStableCallback } from './useStableCallback';
+import { useStoredValue } from './useStoredValue';
+
+export interface ServerValue<T> {
+  /** The last loaded value, also after a restart or a failed refresh. */
+  value: T | undefined;
+  /** True only while there is neither a value nor an error to show. */
+  isLoading: boolean;
+  errorMessage: string | null;
+  refresh: () => Promise<void>;
+}
+
+/** Caches a read-only response, and reloads it on focus and after each sync cycle while focused. */
+export function useServerValue<T>(
+  cacheKey: string,
+  fetchValue: (api: DoorfolioApi) => Promise<T>
+): ServerValue<T> {
+  const { api, syncEngine } = useAccount();
+  const [value, saveValue] = useStoredValue<T>(cacheKey);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const fetchLatestValue = useStableCallback(fetchValue);
+
+  const refresh = useCallback(async () => {
+    try {
+      await saveValue(await fetchLatestValue(api));
+      setErrorMessage(null);
+    } catch (error) {
+      setErrorMessage(getErrorMessage(error));
+    }
+  }, [api, fetchLatestValue, saveValue]);
+
+  useFocusEffect(
+    useCallback(() => {
+      void refresh();
+      return syncEngine.subscribe(() => void refresh());
+    }, [refresh, syncEngine])
+  );
+
+  return { value, isLoading: value === undefined && errorMessage === null, errorMessage, refresh };
+}

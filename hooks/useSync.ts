@@ -1,0 +1,73 @@
+import { useCallback, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { showErrorToast } from '../services/toast';
+import { selectIsOnline } from '../stores/connectionStore';
+import { getRecordOperations, isRefused } from '../utils/operations';
+import { useAccount, useAppData, useCacheState } from './useAppData';
+
+type RecordSyncStatus = 'synced' | 'pending' | 'refused';
+
+interface SyncActions {
+  /** Runs a sync cycle. Never rejects. */
+  syncNow: () => Promise<void>;
+  /** Runs a sync cycle. Rejects with ApiError unless the record's queued edits were applied. */
+  pushRecordEdits: (recordId: string) => Promise<void>;
+}
+
+interface PullToRefresh {
+  isRefreshing: boolean;
+  refresh: () => Promise<void>;
+}
+
+export function useIsOnline(): boolean {
+  return useStore(useAppData().connectionStore, selectIsOnline);
+}
+
+export function useRecordSyncStatus(recordId: string): RecordSyncStatus {
+  return useCacheState((state) => {
+    const operations = getRecordOperations(state.operations, recordId);
+    if (operations.length === 0) {
+      return 'synced';
+    }
+    return operations.some(isRefused) ? 'refused' : 'pending';
+  });
+}
+
+/** Counts pending and refused edits. */
+export function useUnsyncedCount(): number {
+  return useCacheState((state) => state.operations.length);
+}
+
+export function useRefusedCount(): number {
+  return useCacheState((state) => state.operations.filter(isRefused).length);
+}
+
+export function useSyncActions(): SyncActions {
+  const { syncEngine } = useAccount();
+  return useMemo(
+    () => ({
+      async syncNow() {
+        await syncEngine.sync();
+      },
+      pushRecordEdits: (recordId) => syncEngine.pushRecordEdits(recordId),
+    }),
+    [syncEngine]
+  );
+}
+
+export function usePullToRefresh(): PullToRefresh {
+  const { syncEngine } = useAccount();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const refresh = useCallback(async () => {
+    setIsRefreshing(true);
+    const error = await syncEngine.sync();
+    setIsRefreshing(false);
+    if (error) {
+      showErrorToast(error.message);
+    }
+  }, [syncEngine]);
+
+  return { isRefreshing, refresh };
+}

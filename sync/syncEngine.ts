@@ -1,0 +1,89 @@
+import { Mutex } from 'async-mutex';
+
+import { ApiError, convertToApiError } from '../services/api/apiError';
+import type { CrashReporter, Unsubscribe } from '../services/device/deviceServices';
+import { findBlockingRefusal, getRecordOperations } from '../utils/operations';
+import { pullChanges, type PullContext } from './pull';
+import { pushOperations, type PushContext } from './push';
+import { PLAN_LIMITS_KEY } from './syncState';
+
+type SyncContext = PushContext & PullContext & { crashReporter: CrashReporter };
+
+/** The cycle's first error, or null if it succeeded. */
+type CycleResult = ApiError | null;
+
+/** Runs one account's sync cycles, one at a time. */
+export class SyncEngine {
+  private readonly mutex = new Mutex();
+  private readonly listeners = new Set<(error: CycleResult) => void>();
+  private queuedCycle: Promise<CycleResult> | null = null;
+  private arePlanLimitsLoaded = false;
+
+  constructor(private readonly context: SyncContext) {}
+
+  /**
+   * Resolves after a cycle that starts later than this call, and never rejects. Calls made during
+   * a cycle share the next one.
+   */
+  sync(): Promise<CycleResult> {
+    this.queuedCycle ??= this.mutex.runExclusive(() => {
+      this.queuedCycle = null;
+      return this.runCycle();
+    });
+    return this.queuedCycle;
+  }
+
+  /** Runs a cycle, and rejects with ApiError if the record's queued edits were not all applied. */
+  async pushRecordEdits(recordId: string): Promise<void> {
+    const error = await this.sync();
+    const { operations } = this.context.cache.getState();
+    const refusal = findBlockingRefusal(operations, recordId);
+    if (refusal) {
+      throw new ApiError(refusal);
+    }
+    if (error && getRecordOperations(operations, recordId).length > 0) {
+      throw error;
+    }
+  }
+
+  /** Calls `listener` after each cycle. */
+  subscribe(listener: (error: CycleResult) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  private async runCycle(): Promise<CycleResult> {
+    const pushError = await this.runStep(() => pushOperations(this.context));
+    const pullError = await this.runStep(async () => {
+      await pullChanges(this.context);
+      await this.loadPlanLimits();
+    });
+    const error = pushError ?? pullError;
+    this.listeners.forEach((listener) => listener(error));
+    return error;
+  }
+
+  private async runStep(step: () => Promise<void>): Promise<CycleResult> {
+    const { cache, crashReporter } = this.context;
+    try {
+      cache.assertOpen();
+      await step();
+      return null;
+    } catch (error) {
+      // The API client reports its own failures, and the end of a session is not a fault.
+      if (!(error instanceof ApiError) && !cache.isClosed) {
+        crashReporter.reportError(error);
+      }
+      return convertToApiError(error);
+    }
+  }
+
+  /** Once per launch, so that the checks before a form work without opening the Plan screen. */
+  private async loadPlanLimits(): Promise<void> {
+    if (!this.arePlanLimitsLoaded) {
+      const { data } = await this.context.api.listPlanLimits();
+      await this.context.cache.saveValue(PLAN_LIMITS_KEY, data);
+      this.arePlanLimitsLoaded = true;
+    }
+  }
+}
