@@ -1,0 +1,148 @@
+import { addDays } from 'date-fns/addDays';
+import { randomUUID } from 'node:crypto';
+
+import type { Agent, Enquiry, Lead, Photo, Property, Shortlist, Visit } from '../../utils/records';
+
+const AGENT_ID = '00000000-0000-4000-8000-000000000001';
+const TIMESTAMP = '2026-01-01T12:00:00.000Z';
+
+function buildRecordBase() {
+  return { id: randomUUID(), agentId: AGENT_ID, createdAt: TIMESTAMP, updatedAt: TIMESTAMP };
+}
+
+export function buildAgent(fields = {}): Agent {
+  return {
+    id: AGENT_ID,
+    name: 'Ana Souza',
+    email: 'ana@example.com',
+    slug: 'ana-souza',
+    publicUrl: 'https://doorfolio.example/@ana-souza',
+    photoStorageKey: null,
+    photoUrl: null,
+    bio: '',
+    phone: null,
+    licenceNumber: '',
+    theme: { primary: '#0A6FB0', accent: '#01E8AD', mode: 'light' },
+    countryCode: 'BR',
+    currency: 'BRL',
+    timeZone: 'America/Sao_Paulo',
+    locale: 'en',
+    plan: 'free',
+    planExpiresAt: null,
+    upgradeRequestedAt: null,
+    deletionRequestedAt: null,
+    createdAt: TIMESTAMP,
+    updatedAt: TIMESTAMP,
+    ...fields,
+  };
+}
+
+export function buildPhoto(fields = {}): Photo {
+  const id = randomUUID();
+  const storageKey = `${id.replaceAll('-', '')}.jpg`;
+  return {
+    id,
+    storageKey,
+    url: `https://doorfolio.example/media/${storageKey}`,
+    width: 1600,
+    height: 1200,
+    order: 0,
+    uploadState: 'uploaded',
+    ...fields,
+  };
+}
+
+export function buildProperty({ address = {}, ...fields } = {}): Property {
+  const transaction = 'transaction' in fields ? fields.transaction : 'sale';
+  return {
+    ...buildRecordBase(),
+    slug: 'garden-flat-k3f9',
+    publicUrl: 'https://doorfolio.example/@ana-souza/garden-flat-k3f9',
+    title: 'Garden flat',
+    description: '',
+    propertyType: 'apartment',
+    transaction,
+    salePrice: ['sale', 'both'].includes(transaction) ? 500_000 : null,
+    rentPrice: ['rent', 'both'].includes(transaction) ? 2500 : null,
+    currency: 'BRL',
+    areaM2: 80,
+    bedrooms: 2,
+    bathrooms: 1,
+    parking: 1,
+    address: {
+      street: 'Rua das Flores',
+      number: '120',
+      neighbourhood: 'Savassi',
+      city: 'Belo Horizonte',
+      state: 'MG',
+      postalCode: '30140-000',
+      ...address,
+    },
+    showFullAddress: false,
+    status: 'active',
+    photos: [buildPhoto()],
+    publishedAt: fields.status === 'draft' ? null : TIMESTAMP,
+    ...fields,
+  };
+}
+
+export function buildLead(fields = {}): Lead {
+  return {
+    ...buildRecordBase(),
+    name: 'João Conceição',
+    phone: '+5531988887777',
+    email: null,
+    interest: 'buy',
+    status: 'new',
+    propertyIds: [],
+    notes: '',
+    followUpOn: null,
+    purchaseBudget: null,
+    rentBudget: null,
+    propertyTypes: [],
+    minBedrooms: null,
+    neighbourhoods: [],
+    ...fields,
+  };
+}
+
+export function buildVisit(fields = {}): Visit {
+  return {
+    ...buildRecordBase(),
+    propertyId: randomUUID(),
+    propertyTitle: null,
+    leadId: null,
+    startAt: addDays(new Date(), 1).toISOString(),
+    durationMin: 60,
+    status: 'scheduled',
+    notes: '',
+    ...fields,
+  };
+}
+
+export function buildEnquiry(fields = {}): Enquiry {
+  return {
+    ...buildRecordBase(),
+    leadId: randomUUID(),
+    propertyId: null,
+    propertyTitle: null,
+    name: 'João Conceição',
+    phone: '+5531988887777',
+    email: null,
+    message: 'Is it still available?',
+    isRead: false,
+    ...fields,
+  };
+}
+
+export function buildShortlist(fields = {}): Shortlist {
+  return {
+    ...buildRecordBase(),
+    leadId: randomUUID(),
+    propertyIds: [],
+    token: 'shortlist-token',
+    isRevoked: false,
+    answers: [],
+    ...fields,
+  };
+}

@@ -1,0 +1,40 @@
+import 'react-native-gesture-handler/jestSetup';
+import './setupDatePickers';
+
+import { configure } from '@testing-library/react-native';
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest')
+);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default
+);
+
+// Nothing has a size under Jest, and FlashList renders only the rows that fit its own.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measureList = () => ({ x: 0, y: 0, width: 400, height: 2000 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: measureList,
+    measureFirstChildLayout: measureList,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
+  };
+});
+
+// @react-navigation/stack reads the deprecated InteractionManager on import.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
+  const warnOnce = jest.requireActual('react-native/Libraries/Utilities/warnOnce').default;
+  return {
+    __esModule: true,
+    default: (key, message) => key !== 'interaction-manager-deprecated' && warnOnce(key, message),
+  };
+});
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// Responses from the real server arrive at any time, so their renders cannot all be inside act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
