@@ -44,7 +44,7 @@ class SmtpMailSender:
         start_tls = True if url.username and not uses_implicit_tls else None
         try:
             await aiosmtplib.send(
-                build_message(mail, self.sender_address),
+                _build_message(mail, self.sender_address),
                 hostname=url.host,
                 port=url.port,
                 username=unquote(url.username) if url.username else None,
@@ -57,13 +57,20 @@ class SmtpMailSender:
             raise MailDeliveryError(f"SMTP delivery through {url.host} failed") from error
 
 
-def build_message(mail: Mail, sender_address: str) -> EmailMessage:
+async def try_send_mail(mail_sender: MailSender, mail: Mail) -> None:
+    """Send mail and log a delivery failure. For background tasks, which have no caller to tell."""
+    try:
+        await mail_sender.send_mail(mail)
+    except MailDeliveryError:
+        logger.exception("Mail delivery failed; check SMTP_URL")
+
+
+def _build_message(mail: Mail, sender_address: str) -> EmailMessage:
     sender_domain = parseaddr(sender_address)[1].rpartition("@")[2]
     message = EmailMessage()
     message["From"] = sender_address
     message["To"] = mail.recipient
-    # A subject can contain user text, and a header cannot contain a line break.
-    message["Subject"] = " ".join(mail.subject.split())
+    message["Subject"] = _sanitize_header_text(mail.subject)
     message["Date"] = formatdate(usegmt=True)
     message["Message-ID"] = make_msgid(domain=sender_domain)
     if mail.reply_to:
@@ -72,9 +79,9 @@ def build_message(mail: Mail, sender_address: str) -> EmailMessage:
     return message
 
 
-async def try_send_mail(mail_sender: MailSender, mail: Mail) -> None:
-    """Send mail and log a delivery failure. For background tasks, which have no caller to tell."""
-    try:
-        await mail_sender.send_mail(mail)
-    except MailDeliveryError:
-        logger.exception("Mail delivery failed; check SMTP_URL")
+def _sanitize_header_text(text: str) -> str:
+    """Keep user text on one line.
+
+    "=?" starts an RFC 2047 encoded word, which EmailMessage decodes, line breaks included.
+    """
+    return " ".join(text.split()).replace("=?", "= ?")

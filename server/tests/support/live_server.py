@@ -39,6 +39,11 @@ def start_live_server(settings, mail_sender):
             thread.join()
 
 
+def find_free_port():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        return listener.getsockname()[1]
+
+
 def wait_until(predicate):
     """Poll predicate and return its first truthy result."""
     deadline = time.monotonic() + TIMEOUT_SECONDS
