@@ -1,5 +1,6 @@
 """Each test process has one migrated database, which is reset before every test that uses it."""
 
+import socket
 from contextlib import ExitStack
 
 import pytest
@@ -36,6 +37,14 @@ def initial_snapshot(shared_database):
 def database(shared_database, initial_snapshot):
     shared_database.restore_snapshot(initial_snapshot)
     return shared_database
+
+
+@pytest.fixture
+def unreachable_database_url():
+    """The URL of a port that this test holds without listening, so connections are refused."""
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind(("127.0.0.1", 0))
+        yield f"postgresql://user:secret@127.0.0.1:{reserved_socket.getsockname()[1]}/doorfolio"
 
 
 @pytest.fixture

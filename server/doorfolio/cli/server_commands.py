@@ -16,6 +16,8 @@ from doorfolio.resources import open_resources
 KEEP_ALIVE_TIMEOUT_SECONDS = 125
 # Shorter than the 30 seconds after which Kubernetes and ECS kill a process.
 SHUTDOWN_TIMEOUT_SECONDS = 25
+# Uvicorn kills a worker that misses this deadline, and a busy machine can miss its default.
+WORKER_HEALTH_TIMEOUT_SECONDS = 30
 
 app = typer.Typer()
 
@@ -51,6 +53,7 @@ def run_server(
         server_header=False,
         timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=WORKER_HEALTH_TIMEOUT_SECONDS,
     )
 
 
