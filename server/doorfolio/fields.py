@@ -40,7 +40,8 @@ ItemT = TypeVar("ItemT")
 def normalize_email(text: str) -> str | None:
     """Return text trimmed and in lower case, or None if it is not an e-mail address."""
     address = text.strip()
-    if len(address) > MAX_EMAIL_LENGTH:
+    # The email package decodes "=?" as an RFC 2047 encoded word, which would change the recipient.
+    if len(address) > MAX_EMAIL_LENGTH or "=?" in address:
         return None
     try:
         return validate_email(address, check_deliverability=False).normalized.lower()

@@ -3,10 +3,10 @@
 import asyncio
 
 from alembic import context
-from doorfolio.config import DatabaseSettings
-from doorfolio.database import create_database_engine
 from sqlalchemy import Connection
 
+from doorfolio.config import DatabaseSettings
+from doorfolio.database import create_database_engine
 from doorfolio.models import Base
 
 

@@ -4,6 +4,7 @@ from functools import partial
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm.attributes import flag_modified
 
 from doorfolio.database import run_after_commit
 from doorfolio.models import Agent, Enquiry, Lead, Property, Shortlist, Visit
@@ -39,6 +40,8 @@ async def _unlink_visits(session: AsyncSession, agent: Agent, property_: Propert
     visits = await list_records(session, Visit, agent.id, Visit.property_id == property_.id)
     for visit in visits:
         detach_deleted_property(visit, property_.title)
+        # SQLAlchemy batches UPDATE statements only while they set the same columns.
+        flag_modified(visit, "status")
     mark_changed(session, agent, *visits)
 
 

@@ -1,8 +1,10 @@
 """Caps on an agent's leads and visits. Callers must hold the agent row lock."""
 
+from http import HTTPStatus
+
 from babel.numbers import format_decimal
 
-from doorfolio.errors import ApiError, InvalidInputError
+from doorfolio.errors import ApiError
 from doorfolio.i18n import get_format_locale, translate
 from doorfolio.models import Agent, Lead, Visit
 
@@ -13,7 +15,7 @@ MAX_VISITS = 50_000
 class QuotaError(ApiError):
     """A cap that no plan raises, so the status is not 402."""
 
-    status_code = InvalidInputError.status_code
+    status_code = HTTPStatus.UNPROCESSABLE_ENTITY
 
 
 def reserve_quota(agent: Agent, model: type[Lead | Visit], record_count: int = 1) -> None:
