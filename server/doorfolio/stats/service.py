@@ -95,8 +95,8 @@ async def read_property_stats(
 ) -> PropertyStatsResponse:
     """Return the counts of one of agent's properties, or raise NotFoundError."""
     totals_query = (
-        select(StatTotal)
-        .outerjoin_from(Property, StatTotal)
+        select(Property.id, StatTotal)
+        .outerjoin(StatTotal)
         .where(Property.id == property_id, Property.agent_id == agent.id)
     )
     row = (await session.execute(totals_query)).one_or_none()
