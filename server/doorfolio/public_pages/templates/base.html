@@ -41,7 +41,9 @@
   </main>
   <footer class="site-footer container caption">
     {% if agent %}
-    <p>{{ [agent.name, agent.licence, agent.phone and format_phone(agent.phone)] | select | join(" · ") }}</p>
+    <strong>{{ agent.name }}</strong>
+    {% if agent.licence %}<p>{{ agent.licence }}</p>{% endif %}
+    {% if agent.phone %}<p>{{ format_phone(agent.phone) }}</p>{% endif %}
     {% endif %}
     <p>{{ translate("Made with Doorfolio") }}</p>
   </footer>

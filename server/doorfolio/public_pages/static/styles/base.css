@@ -47,6 +47,7 @@ h3 {
 
 h2 {
   font-size: clamp(1.25rem, 1.1rem + 0.8vw, 1.625rem);
+  text-wrap: balance;
 }
 
 a {
@@ -152,9 +153,10 @@ textarea {
 .site-footer {
   display: flex;
   flex-wrap: wrap;
-  justify-content: space-between;
-  gap: 0.25rem 2rem;
+  justify-content: center;
+  gap: 0.25rem 1.5rem;
   padding-block: 2.5rem;
+  text-align: center;
 }
 
 @media (prefers-reduced-motion: reduce) {

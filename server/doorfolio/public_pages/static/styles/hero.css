@@ -64,7 +64,7 @@
   display: flex;
   align-items: end;
   gap: 3%;
-  width: 7.25rem;
+  width: 8rem;
   height: 5.5rem;
 }
 
@@ -81,7 +81,19 @@
   position: absolute;
   inset: 0;
   background: var(--on-primary);
-  opacity: 0.12;
+  opacity: 0.16;
+}
+
+/* The doorknob. */
+.arch::after {
+  content: '';
+  position: absolute;
+  top: 56%;
+  right: 15%;
+  width: clamp(0.25rem, 13%, 1.25rem);
+  aspect-ratio: 1;
+  border-radius: 50%;
+  background: var(--primary);
 }
 
 .arch:nth-child(2) {
@@ -90,8 +102,8 @@
 }
 
 .arch:nth-child(3) {
-  flex: 2;
-  height: 40%;
+  flex: 2.25;
+  height: 46%;
 }
 
 .arch:nth-child(3)::before {
@@ -101,6 +113,7 @@
 
 .arch img {
   position: relative;
+  z-index: 1;
   display: none;
 }
 

@@ -44,8 +44,8 @@
   display: flex;
   flex: 1 1 40%;
   align-items: center;
-  gap: 0.75rem;
-  padding: 0.75rem 0.875rem;
+  gap: clamp(0.5rem, 2.2vw, 0.75rem);
+  padding: 0.75rem clamp(0.625rem, 3.2vw, 1rem);
   border: 1px solid var(--border);
   border-radius: 1rem;
   line-height: 1.25;

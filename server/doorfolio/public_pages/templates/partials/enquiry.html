@@ -1,4 +1,5 @@
-{% from "partials/controls.html" import notice %}
+{% from "partials/controls.html" import icon, notice %}
+{% set suggested_message = translate("Hello! I'd like to know more about this property.") if property is defined else "" %}
 
 {# The caller receives the attributes that tie its control to the label and the error. #}
 {% macro field(name, label) %}
@@ -26,7 +27,12 @@
   {% endcall %}
   {% else %}
   <header class="stack">
-    <h2>{{ translate("Ask about this property") if property is defined else translate("Tell me what you're looking for") }}</h2>
+    {% if property is defined %}
+    <h2>{{ translate("Ask about this property") }}</h2>
+    {% else %}
+    <span class="notice-icon">{{ icon("message") }}</span>
+    <h2>{{ translate("Tell me what you're looking for") }}</h2>
+    {% endif %}
     <p class="secondary-text">{{ translate("Leave your phone or e-mail and I'll get back to you.") }}</p>
   </header>
   <form class="stack" method="post" action="{{ agent.profile_path }}/enquiries">
@@ -49,7 +55,7 @@
       {% endcall %}
     </div>
     {% call(attributes) field("message", translate("Message")) %}
-    <textarea{{ attributes }} rows="3">{{ enquiry.values.message }}</textarea>
+    <textarea{{ attributes }} rows="3" required>{{ enquiry.values.message or suggested_message }}</textarea>
     {% endcall %}
     {# Honeypot: only a bot fills in a hidden field. #}
     <div hidden><label>Website <input name="website" autocomplete="off"></label></div>
