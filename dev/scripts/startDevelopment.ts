@@ -66,7 +66,7 @@ function startExpo({ host, expoPort }: DevelopmentOptions, apiUrl: string): Chil
 
 /** Stops every child as soon as one of them exits or this process receives a stop signal. */
 async function superviseProcesses(children: ChildProcess[]): Promise<void> {
-  const [exitCodeOrSignal] = await Promise.race<unknown[]>([
+  const [exitCodeOrSignal]: unknown[] = await Promise.race([
     ...children.map((child) => once(child, 'exit')),
     ...['SIGINT', 'SIGTERM', 'SIGHUP'].map((signal) => once(process, signal)),
   ]);
