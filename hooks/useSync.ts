@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { showErrorToast } from '../services/toast';
 import { selectIsOnline } from '../stores/connectionStore';
 import { getRecordOperations, isRefused } from '../utils/operations';
+import { selectUnsyncedCount } from '../sync/photoQueueState';
 import { useAccount, useAppData, useCacheState } from './useAppData';
 
 type RecordSyncStatus = 'synced' | 'pending' | 'refused';
@@ -34,9 +35,9 @@ export function useRecordSyncStatus(recordId: string): RecordSyncStatus {
   });
 }
 
-/** Counts pending and refused edits. */
+/** Counts pending and refused edits, and queued photo changes. */
 export function useUnsyncedCount(): number {
-  return useCacheState((state) => state.operations.length);
+  return useCacheState(selectUnsyncedCount);
 }
 
 export function useRefusedCount(): number {

@@ -5,6 +5,7 @@ import type { LocalDatabase } from '../services/database/localDatabase';
 import type { DeviceServices } from '../services/device/deviceServices';
 import { AccountCache } from '../stores/accountCache';
 import { Outbox } from './outbox';
+import { PhotoQueue } from './photoQueue';
 import { createRecordActions, type RecordActions } from './recordActions';
 import { SyncEngine } from './syncEngine';
 
@@ -22,6 +23,7 @@ export interface Account {
   syncEngine: SyncEngine;
   outbox: Outbox;
   recordActions: RecordActions;
+  photoQueue: PhotoQueue;
 }
 
 export interface AccountDependencies {
@@ -41,10 +43,26 @@ export async function openAccount(
   const client = createApiClient(token);
   const api = new DoorfolioApi({ client });
   const cache = await AccountCache.load(database, agentId);
-  const syncEngine = new SyncEngine({ api, client, cache, crashReporter, getCurrentTime, onPlanLimit });
+  const syncEngine = new SyncEngine({
+    api,
+    client,
+    cache,
+    crashReporter,
+    getCurrentTime,
+    onPlanLimit,
+  });
   const outbox = new Outbox(cache, syncEngine, device);
   const recordActions = createRecordActions({ cache, outbox, syncEngine, createUuid });
-  return { agentId, token, api, client, cache, syncEngine, outbox, recordActions };
+  const photoQueue = new PhotoQueue({
+    agentId,
+    api,
+    cache,
+    syncEngine,
+    recordActions,
+    device,
+    onPlanLimit,
+  });
+  return { agentId, token, api, client, cache, syncEngine, outbox, recordActions, photoQueue };
 }
 
 /** Removes everything that the device stores for the agent. Close the agent's cache first. */

@@ -1,10 +1,16 @@
 import omitBy from 'lodash/omitBy';
 import { createStore } from 'zustand/vanilla';
 
-import type { DoorfolioApi, SessionResponse, SignInRequest, SignUpRequest } from '../services/api/generated';
+import type {
+  DoorfolioApi,
+  SessionResponse,
+  SignInRequest,
+  SignUpRequest,
+} from '../services/api/generated';
 import { AccountCache, type CacheState } from '../stores/accountCache';
 import { getAgent } from '../utils/recordMaps';
 import { eraseAccount, openAccount, type Account, type AccountDependencies } from './account';
+import { selectUnsyncedCount } from './photoQueueState';
 
 /** An agent whose token was rejected. Their cache and outbox stay on the device. */
 export interface ExpiredAccount {
@@ -30,7 +36,10 @@ export class Session {
     expiredAccount: null,
   }));
 
-  constructor(private readonly anonymousApi: DoorfolioApi, private readonly dependencies: AccountDependencies) {}
+  constructor(
+    private readonly anonymousApi: DoorfolioApi,
+    private readonly dependencies: AccountDependencies
+  ) {}
 
   /** Resumes the session that is stored on the device. Makes no request and never rejects. */
   async restore(): Promise<void> {
@@ -137,7 +146,7 @@ export class Session {
   }
 }
 
-function describeExpiredAccount({ records, operations }: CacheState): ExpiredAccount {
-  const { id, email } = getAgent(records);
-  return { agentId: id, email, unsyncedCount: operations.length };
+function describeExpiredAccount(state: CacheState): ExpiredAccount {
+  const { id, email } = getAgent(state.records);
+  return { agentId: id, email, unsyncedCount: selectUnsyncedCount(state) };
 }
