@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/common/Icon';
 import { FONT_FAMILIES } from '../constants/theme';
 import { useColorTokens } from '../hooks/useColorTokens';
+import { usePropertyFormRestoration } from '../hooks/usePropertyFormSnapshot';
 import { useUnreadEnquiryCount } from '../hooks/useUnreadEnquiries';
 import { VisitCalendarScreen } from '../screens/calendar/VisitCalendarScreen';
 import { LeadListScreen } from '../screens/leads/LeadListScreen';
@@ -33,6 +34,7 @@ export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const colors = useColorTokens();
   const insets = useSafeAreaInsets();
+  usePropertyFormRestoration();
   const leadsBadgeOptions = useLeadsBadgeOptions();
 
   const screenOptions: BottomTabNavigationOptions = {

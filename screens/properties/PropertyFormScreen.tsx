@@ -1,9 +1,100 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useAnimatedRef } from 'react-native-reanimated';
 
-import { StackScreen } from '../../components/common/StackScreen';
+import { ConfirmDialog } from '../../components/common/ConfirmDialog';
+import { FormError } from '../../components/common/FormError';
+import { FormScreen } from '../../components/common/FormScreen';
+import { AddressSection } from '../../components/propertyForm/AddressSection';
+import { FeaturesSection } from '../../components/propertyForm/FeaturesSection';
+import { ListingSection } from '../../components/propertyForm/ListingSection';
+import { PhotosSection } from '../../components/propertyForm/PhotosSection';
+import { PriceSection } from '../../components/propertyForm/PriceSection';
+import { PropertyFormActions } from '../../components/propertyForm/PropertyFormActions';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { usePropertyForm } from '../../hooks/usePropertyForm';
+import { useUnsavedPhotoCleanup } from '../../hooks/usePropertyFormPhotos';
+import { usePropertyFormSubmit } from '../../hooks/usePropertyFormSubmit';
+import { usePhotoSelection } from '../../hooks/usePhotoSelection';
+import { useAgent, useRecord } from '../../hooks/useRecords';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function PropertyFormScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <StackScreen title={t('tabs.explore')} />;
+export function PropertyFormScreen({
+  navigation,
+  route,
+}: ScreenProps<'PropertyForm'>): ReactElement {
+  const { t } = useTranslation('propertyForm');
+  const hasContactPhone = useAgent().phone !== null;
+  const scrollViewRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
+  const [isPromptingForPhone, setIsPromptingForPhone] = useState(false);
+
+  const editor = usePropertyForm(route.params?.propertyId);
+  const { control, formState } = editor.form;
+  const property = useRecord('property', editor.propertyId);
+  const isDeleted = editor.propertyId !== undefined && property === undefined;
+
+  const photoSelection = usePhotoSelection();
+  const deleteUnsavedPhotos = useUnsavedPhotoCleanup(editor);
+  const discardGuard = useDiscardGuard(
+    formState.isDirty || photoSelection.isPreparing,
+    deleteUnsavedPhotos
+  );
+
+  function closeForm(): void {
+    if (navigation.isFocused()) {
+      discardGuard.allowLeaving();
+      navigation.goBack();
+    }
+  }
+
+  const { submitForm, runningAction, publishErrorMessage } = usePropertyFormSubmit(editor, {
+    showPhotos() {
+      Keyboard.dismiss();
+      scrollViewRef.current?.scrollTo({ y: 0 });
+    },
+    onSaved: closeForm,
+    onPublished: hasContactPhone ? closeForm : () => setIsPromptingForPhone(true),
+  });
+
+  return (
+    <FormScreen
+      title={route.params?.propertyId ? t('editTitle') : t('newTitle')}
+      discardGuard={discardGuard}
+      scrollViewRef={scrollViewRef}
+      footer={
+        <PropertyFormActions
+          isDraft={property === undefined || property.status === 'draft'}
+          isDisabled={isDeleted || photoSelection.isPreparing}
+          runningAction={runningAction}
+          onSubmit={submitForm}
+        />
+      }>
+      <FormError message={isDeleted ? t('deleted') : publishErrorMessage} />
+      {/* The form closes when publishing ends, which would drop any edit made meanwhile. */}
+      <View className="gap-8" pointerEvents={runningAction ? 'none' : 'auto'}>
+        <PhotosSection editor={editor} selection={photoSelection} scrollViewRef={scrollViewRef} />
+        <ListingSection control={control} />
+        <PriceSection control={control} />
+        <FeaturesSection control={control} />
+        <AddressSection control={control} />
+      </View>
+      <ConfirmDialog
+        isVisible={isPromptingForPhone}
+        title={t('phonePrompt.title')}
+        message={t('phonePrompt.message')}
+        confirmLabel={t('phonePrompt.confirm')}
+        cancelLabel={t('notNow')}
+        onConfirm={() => {
+          setIsPromptingForPhone(false);
+          navigation.replace('ProfileForm');
+        }}
+        onCancel={() => {
+          setIsPromptingForPhone(false);
+          closeForm();
+        }}
+      />
+    </FormScreen>
+  );
 }

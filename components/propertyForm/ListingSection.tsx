@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  MAX_DESCRIPTION_LENGTH,
+  MAX_TITLE_LENGTH,
+  PROPERTY_TYPES,
+} from '../../utils/propertyFormSchema';
+import { ChipSelectField } from '../common/ChipSelectField';
+import { FormTextField } from '../common/FormTextField';
+import { Section } from '../common/Section';
+import type { PropertySectionProps } from './sectionProps';
+
+export function ListingSection({ control }: PropertySectionProps): ReactElement {
+  const { t } = useTranslation(['propertyForm', 'common']);
+  const typeOptions = PROPERTY_TYPES.map((value) => ({
+    value,
+    label: t(`common:propertyType.${value}`),
+  }));
+
+  return (
+    <Section title={t('sections.listing')}>
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('fields.title')}
+        placeholder={t('fields.titlePlaceholder')}
+        isRequired
+        characterLimit={MAX_TITLE_LENGTH}
+      />
+      <Controller
+        control={control}
+        name="propertyType"
+        render={({ field }) => (
+          <ChipSelectField
+            label={t('fields.propertyType')}
+            options={typeOptions}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="description"
+        label={t('fields.description')}
+        placeholder={t('fields.descriptionPlaceholder')}
+        multiline
+        characterLimit={MAX_DESCRIPTION_LENGTH}
+      />
+    </Section>
+  );
+}

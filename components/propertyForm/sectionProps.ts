@@ -1,0 +1,7 @@
+import type { Control } from 'react-hook-form';
+
+import type { PropertyFormValues } from '../../utils/propertyFormSchema';
+
+export interface PropertySectionProps {
+  control: Control<PropertyFormValues>;
+}
