@@ -13,6 +13,7 @@ MAX_QUOTED_LENGTH = 40
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d[eE]\+?\d")
 # A numeric cell is saved as "5531988887777.0" or "5531988887777,00".
 ZERO_FRACTION_PATTERN = re.compile(r"(?<=\d{7})[.,]00?$")
+GROUPED_NUMBER_PATTERN = re.compile(r"\d{1,3}(?:,\d{3})+")
 # Google Contacts joins values with " ::: ". A slash after a short prefix is part of one number.
 PHONE_SEPARATOR_PATTERN = re.compile(r":::|[,;|\n]|(?<=[\d\s.()-]{8})/|\s(?:or|ou|o|e|y)\s")
 # phonenumbers would read the letters of a label such as "(WhatsApp)" as keypad digits.
@@ -38,11 +39,15 @@ def select_phone(contact: RawContact, country_code: str) -> tuple[str | None, li
 
 
 def _split_cell(cell: str) -> list[str]:
-    """Return the parts of cell that hold digits, which leaves out placeholders such as "n/a"."""
+    """Return the parts of cell that hold digits, which leaves out "n/a" and "#DIV/0!"."""
     if SCIENTIFIC_NOTATION_PATTERN.search(cell):
         return [cell]
-    parts = PHONE_SEPARATOR_PATTERN.split(ZERO_FRACTION_PATTERN.sub("", cell))
-    return [part.strip() for part in parts if re.search(r"\d", part)]
+    text = ZERO_FRACTION_PATTERN.sub("", cell)
+    if GROUPED_NUMBER_PATTERN.fullmatch(text):
+        return [text.replace(",", "")]
+    return [
+        part.strip() for part in PHONE_SEPARATOR_PATTERN.split(text) if re.search(r"\d\d", part)
+    ]
 
 
 def _parse_phone(text: str, area_code: str, country_code: str) -> str | None:

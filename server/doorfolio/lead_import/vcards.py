@@ -1,4 +1,5 @@
 import re
+from io import StringIO
 
 import vobject
 from vobject.base import Component, ContentLine, VObjectError
@@ -17,12 +18,15 @@ def is_vcard(text: str) -> bool:
 
 
 def read_vcards(text: str) -> list[RawContact]:
-    if len(CARD_START_PATTERN.findall(text)) > MAX_ROW_COUNT:
+    cards_text = "".join(line for line in StringIO(text, newline=None) if not line.isspace())
+    if len(CARD_START_PATTERN.findall(cards_text)) > MAX_ROW_COUNT:
         raise RowLimitError
     contacts: list[RawContact] = []
     try:
         # allowQP joins the quoted-printable lines of vCard 2.1, which Android exports.
-        for card in vobject.readComponents(PHOTO_PROPERTY_PATTERN.sub("", text), allowQP=True):
+        for card in vobject.readComponents(
+            PHOTO_PROPERTY_PATTERN.sub("", cards_text), allowQP=True
+        ):
             contacts.append(_convert_card(card, card_number=len(contacts) + 1))
     except (VObjectError, ValueError, LookupError) as error:
         message = translate(

@@ -62,6 +62,13 @@ def test_import_reports_skipped_worksheets(agent_client):
     assert (report["newCount"], report["skippedSheetNames"]) == (1, ["Summary"])
 
 
+@pytest.mark.parametrize("line_ending", ["\n", "\r", "\r\n  \r\n"])
+def test_import_reads_vcard_with_any_line_ending(agent_client, line_ending):
+    vcard = line_ending.join(["BEGIN:VCARD", "FN:Ana Lima", "TEL:31988887777", "END:VCARD"])
+
+    assert import_contacts(agent_client, vcard) == [("Ana Lima", "+5531988887777")]
+
+
 def test_import_reads_android_vcard_with_photo(agent_client):
     vcard = (
         "BEGIN:VCARD\r\nVERSION:2.1\r\nN:Lima;Ana;;;\r\n"

@@ -8,6 +8,7 @@ from tests.support.lead_import import build_workbook, import_leads, post_lead_fi
     [
         "5531988887777.0",
         "31988887777,00",
+        "31,988,887,777",
         "'+5531988887777",
         '="+5531988887777"',
         "31 8888-7777",
