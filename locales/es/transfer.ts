@@ -1,3 +1,54 @@
 import type { transfer as english } from '../en/transfer';
 
-export const transfer: typeof english = {};
+export const transfer: typeof english = {
+  import: {
+    title: 'Importar clientes',
+    introTitle: 'Trae tus contactos',
+    introMessage: 'Elige un archivo CSV, Excel o vCard. Verás su contenido antes de importar.',
+    chooseFile: 'Elegir archivo',
+    changeFile: 'Cambiar',
+    tooLarge: 'Este archivo pesa más de {{limit}} MB. Divídelo e importa cada parte.',
+    newLeads: 'Nuevos',
+    duplicates: 'Ya existen',
+    invalidRows: 'Con error',
+    nothingNew: 'No hay clientes nuevos en este archivo.',
+    skippedSheets: 'Se importa una hoja cada vez. Quedan fuera: {{sheetNames}}.',
+    samplesTitle: 'Primeros clientes nuevos',
+    columnsTitle: 'Columnas',
+    columnsHint: 'Revisa qué contiene cada columna y corrige lo que haga falta.',
+    unnamedColumn: 'Columna {{number}}',
+    example: 'Por ejemplo: {{value}}',
+    invalidRowsTitle: 'Filas que quedarán fuera',
+    row: 'Fila {{number}}',
+    submit_one: 'Importar {{formattedCount}} cliente',
+    submit_other: 'Importar {{formattedCount}} clientes',
+    imported_one: '{{formattedCount}} cliente importado',
+    imported_other: '{{formattedCount}} clientes importados',
+    fields: {
+      name: 'Nombre',
+      firstName: 'Primer nombre',
+      middleName: 'Segundo nombre',
+      lastName: 'Apellidos',
+      phone: 'Teléfono',
+      areaCode: 'Código de área',
+      email: 'Correo electrónico',
+      interest: 'Interés',
+      status: 'Estado',
+      notes: 'Notas',
+      ignore: 'No importar',
+    },
+  },
+  export: {
+    title: 'Exportar datos',
+    introTitle: 'Tus datos son tuyos',
+    introMessage:
+      'Un archivo ZIP reúne tus propiedades, clientes y visitas en hojas de cálculo, y todos los registros en JSON.',
+    includePhotos: 'Incluir fotos',
+    includePhotosHint: 'El archivo puede ser grande. Usa wifi.',
+    unsynced_one: '{{count}} cambio aún no se ha sincronizado y puede faltar en la exportación.',
+    unsynced_other:
+      '{{count}} cambios aún no se han sincronizado y pueden faltar en la exportación.',
+    progress: '{{megabytes}} MB descargados',
+    submit: 'Exportar',
+  },
+};

@@ -1,3 +1,55 @@
 import type { transfer as english } from '../en/transfer';
 
-export const transfer: typeof english = {};
+export const transfer: typeof english = {
+  import: {
+    title: 'Importar clientes',
+    introTitle: 'Traga seus contatos',
+    introMessage:
+      'Escolha um arquivo CSV, Excel ou vCard. Você confere o conteúdo antes de importar.',
+    chooseFile: 'Escolher arquivo',
+    changeFile: 'Trocar',
+    tooLarge: 'Este arquivo tem mais de {{limit}} MB. Divida-o e importe cada parte.',
+    newLeads: 'Novos',
+    duplicates: 'Já existem',
+    invalidRows: 'Com erro',
+    nothingNew: 'Não há clientes novos neste arquivo.',
+    skippedSheets: 'Importamos uma aba por vez. Ficaram de fora: {{sheetNames}}.',
+    samplesTitle: 'Primeiros clientes novos',
+    columnsTitle: 'Colunas',
+    columnsHint: 'Confira o conteúdo de cada coluna e corrija o que for preciso.',
+    unnamedColumn: 'Coluna {{number}}',
+    example: 'Exemplo: {{value}}',
+    invalidRowsTitle: 'Linhas que ficarão de fora',
+    row: 'Linha {{number}}',
+    submit_one: 'Importar {{formattedCount}} cliente',
+    submit_other: 'Importar {{formattedCount}} clientes',
+    imported_one: '{{formattedCount}} cliente importado',
+    imported_other: '{{formattedCount}} clientes importados',
+    fields: {
+      name: 'Nome',
+      firstName: 'Primeiro nome',
+      middleName: 'Nome do meio',
+      lastName: 'Sobrenome',
+      phone: 'Telefone',
+      areaCode: 'DDD',
+      email: 'E-mail',
+      interest: 'Interesse',
+      status: 'Status',
+      notes: 'Observações',
+      ignore: 'Não importar',
+    },
+  },
+  export: {
+    title: 'Exportar dados',
+    introTitle: 'Seus dados são seus',
+    introMessage:
+      'Um arquivo ZIP traz seus imóveis, clientes e visitas em planilhas, e todos os registros em JSON.',
+    includePhotos: 'Incluir fotos',
+    includePhotosHint: 'O arquivo pode ficar grande. Prefira o Wi-Fi.',
+    unsynced_one: '{{count}} alteração ainda não foi sincronizada e pode faltar na exportação.',
+    unsynced_other:
+      '{{count}} alterações ainda não foram sincronizadas e podem faltar na exportação.',
+    progress: '{{megabytes}} MB baixados',
+    submit: 'Exportar',
+  },
+};

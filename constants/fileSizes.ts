@@ -1,0 +1,2 @@
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const MAX_IMPORT_MEGABYTES = 20;
