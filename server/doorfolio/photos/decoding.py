@@ -44,13 +44,11 @@ def decode_photo(source: BinaryIO) -> Image.Image:
 def _load_reduced_image(source: BinaryIO) -> Image.Image:
     image: Image.Image = Image.open(source, formats=ACCEPTED_FORMATS)
     _check_pixel_count(image)
-    # A large JPEG is decoded at 1/2, 1/4 or 1/8 scale, which saves time and memory.
     scale = min(1, MAX_LONG_EDGE / max(image.size))
-    image.draft(None, (max(1, int(image.width * scale)), max(1, int(image.height * scale))))
-    image.load()
-    image = _convert_to_resizable_mode(image)
-    image.thumbnail((MAX_LONG_EDGE, MAX_LONG_EDGE))
-    return image
+    size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
+    # A large JPEG is decoded at 1/2, 1/4 or 1/8 scale, which saves time and memory.
+    image.draft(None, size)
+    return _convert_to_resizable_mode(image).resize(size)
 
 
 def _check_pixel_count(image: Image.Image) -> None:

@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import select, union
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from doorfolio.media.keys import parse_storage_key
@@ -26,8 +26,6 @@ async def delete_orphan_files(session: AsyncSession, storage: MediaStorage) -> N
 
 
 async def _find_referenced_keys(session: AsyncSession, storage_keys: set[str]) -> set[str]:
-    query = union(
-        select(Photo.storage_key).where(Photo.storage_key.in_(storage_keys)),
-        select(Agent.photo_storage_key).where(Agent.photo_storage_key.in_(storage_keys)),
-    )
-    return set(await session.scalars(query))
+    property_keys = select(Photo.storage_key).where(Photo.storage_key.in_(storage_keys))
+    agent_keys = select(Agent.photo_storage_key).where(Agent.photo_storage_key.in_(storage_keys))
+    return set(await session.scalars(property_keys.union(agent_keys)))
