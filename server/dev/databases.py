@@ -4,7 +4,6 @@ import asyncio
 import secrets
 from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager, contextmanager
-from urllib.parse import unquote, urlsplit
 
 from sqlalchemy import make_url, text
 from sqlalchemy.ext.asyncio import AsyncConnection
@@ -14,6 +13,10 @@ from doorfolio.database import create_database_engine
 from doorfolio.migrate import upgrade_database
 
 MAINTENANCE_DATABASE_NAME = "postgres"
+TERMINATE_OWN_SESSIONS_STATEMENT = text("""
+    SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    WHERE datname = :name AND usename = current_user
+""")
 
 
 class DevDatabaseSettings(DatabaseSettings):
@@ -22,9 +25,9 @@ class DevDatabaseSettings(DatabaseSettings):
 
 async def prepare_database(database_url: str) -> None:
     """Create the database if it is missing, and migrate it."""
-    name = unquote(urlsplit(database_url).path.removeprefix("/"))
+    name = make_url(database_url).database
     async with _connect_to_server(database_url) as connection:
-        if name not in await connection.scalars(text("SELECT datname FROM pg_database")):
+        if name and name not in await connection.scalars(text("SELECT datname FROM pg_database")):
             quoted_name = connection.dialect.identifier_preparer.quote(name)
             await connection.exec_driver_sql(
                 f"CREATE DATABASE {quoted_name} TEMPLATE template0 ENCODING 'UTF8'"
@@ -46,7 +49,9 @@ def create_temporary_database() -> Iterator[str]:
 
 async def _drop_database(database_url: str, name: str) -> None:
     async with _connect_to_server(database_url) as connection:
-        await connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {name} WITH (FORCE)")
+        # DROP ... WITH (FORCE) needs a superuser whenever autovacuum is connected.
+        await connection.execute(TERMINATE_OWN_SESSIONS_STATEMENT, {"name": name})
+        await connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {name}")
 
 
 @asynccontextmanager

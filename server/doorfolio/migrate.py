@@ -23,18 +23,18 @@ async def has_pending_migrations(database_url: str) -> bool:
         return await connection.run_sync(_is_behind_head)
 
 
-def _build_config(connection: Connection) -> Config:
+def build_alembic_config(connection: Connection) -> Config:
     config = Config(attributes={"connection": connection})
     config.set_main_option("script_location", "migrations:")
     return config
 
 
 def _upgrade_to_head(connection: Connection) -> None:
-    command.upgrade(_build_config(connection), "head")
+    command.upgrade(build_alembic_config(connection), "head")
 
 
 def _is_behind_head(connection: Connection) -> bool:
     """A revision that this release does not know is newer than its head, so it is not behind."""
-    scripts = ScriptDirectory.from_config(_build_config(connection))
+    scripts = ScriptDirectory.from_config(build_alembic_config(connection))
     earlier_revisions = {script.down_revision for script in scripts.walk_revisions()}
     return MigrationContext.configure(connection).get_current_revision() in earlier_revisions

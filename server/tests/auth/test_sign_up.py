@@ -42,6 +42,7 @@ def test_sign_up_stores_an_argon2id_hash(client, database):
     [
         ("name", "   "),
         ("email", "ana.example.com"),
+        ("email", "=?utf-8?q?other?=@example.com"),
         ("password", "7-chars"),
         ("slug", "ab"),
         ("slug", "Ana Souza"),

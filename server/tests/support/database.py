@@ -3,7 +3,7 @@
 from contextlib import contextmanager
 
 from anyio.from_thread import start_blocking_portal
-from sqlalchemy import Engine, event, text
+from sqlalchemy import Engine, event, make_url, text
 
 from doorfolio.database import create_database_engine, create_session_factory, open_transaction
 from doorfolio.models import Base
@@ -35,6 +35,15 @@ class Database:
     def fetch_value(self, statement, **parameters):
         return self.execute(statement, **parameters).scalar_one()
 
+    def terminate_connections(self, application_name):
+        """End the connections opened under application_name, and wait for them to close."""
+        terminated_rows = self.fetch_rows(
+            "SELECT pg_terminate_backend(pid, 60000) FROM pg_stat_activity "
+            "WHERE datname = current_database() AND application_name = :name",
+            name=application_name,
+        )
+        assert terminated_rows, f"No connection has application_name {application_name!r}"
+
     def create_snapshot(self):
         """Return the rows of every table, by table name."""
         return {
@@ -51,6 +60,11 @@ class Database:
                     await session.execute(table.insert(), rows)
 
         self.run(replace_rows)
+
+
+def add_url_parameters(database_url, **parameters):
+    url = make_url(database_url).update_query_dict(parameters)
+    return url.render_as_string(hide_password=False)
 
 
 @contextmanager
