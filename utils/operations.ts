@@ -86,3 +86,9 @@ export function findBlockingRefusal(
     .map((id) => findBlockingRefusal(creates, id))
     .find((refusal) => refusal !== undefined);
 }
+
+/** The field errors name the cause; with them, `message` only points at a form. */
+export function describeRefusal({ message, fieldErrors }: Refusal): string {
+  const fieldMessages = [...new Set(Object.values(fieldErrors))];
+  return fieldMessages.length > 0 ? fieldMessages.join('\n') : message;
+}

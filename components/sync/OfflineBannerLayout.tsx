@@ -78,5 +78,12 @@ const styles = StyleSheet.create({
     elevation: 0,
   },
   textContainer: { flex: -1, paddingHorizontal: 8 },
-  text: { width: 'auto', marginBottom: 0, fontFamily: FONT_FAMILIES.bold, fontWeight: 'normal', fontSize: 14, color: onBrand },
+  text: {
+    width: 'auto',
+    marginBottom: 0,
+    fontFamily: FONT_FAMILIES.bold,
+    fontWeight: 'normal',
+    fontSize: 14,
+    color: onBrand,
+  },
 });

@@ -1,9 +1,70 @@
-import type { ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppText } from '../../components/common/AppText';
+import { ConfirmDialog } from '../../components/common/ConfirmDialog';
+import { EmptyStateView } from '../../components/common/EmptyStateView';
 import { StackScreen } from '../../components/common/StackScreen';
+import { SyncRefreshControl } from '../../components/common/SyncRefreshControl';
+import { UnsyncedChangeCard } from '../../components/sync/UnsyncedChangeCard';
+import { useUnsyncedChanges } from '../../hooks/useUnsyncedChanges';
+import type { Operation } from '../../utils/operations';
 
 export function UnsyncedChangesScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <StackScreen title={t('tabs.profile')} />;
+  const { t } = useTranslation(['sync', 'common']);
+  const insets = useSafeAreaInsets();
+  const { operations, retryOperation, discardOperation } = useUnsyncedChanges();
+  const [operationToDiscard, setOperationToDiscard] = useState<Operation | null>(null);
+
+  return (
+    <StackScreen title={t('refused')}>
+      <FlashList
+        data={operations}
+        keyExtractor={(operation) => operation.id}
+        renderItem={({ item }) => (
+          <UnsyncedChangeCard
+            operation={item}
+            onRetry={retryOperation}
+            onDiscard={setOperationToDiscard}
+          />
+        )}
+        ListHeaderComponent={
+          operations.length > 0 ? (
+            <AppText variant="small" color="muted" className="mb-4">
+              {t('list.help')}
+            </AppText>
+          ) : null
+        }
+        ListEmptyComponent={
+          <EmptyStateView
+            icon="cloud-done-outline"
+            tone="success"
+            title={t('list.emptyTitle')}
+            message={t('list.emptyMessage')}
+            className="mt-16"
+          />
+        }
+        // A retried card moves down the list, and the scroll position must not follow it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={<SyncRefreshControl />}
+        contentContainerStyle={{ padding: 24, paddingBottom: insets.bottom + 8 }}
+      />
+      {operationToDiscard && (
+        <ConfirmDialog
+          isVisible
+          isDestructive
+          title={t('discardDialog.title')}
+          message={t(`discardDialog.${operationToDiscard.kind}`)}
+          confirmLabel={t('common:actions.discard')}
+          onConfirm={() => {
+            discardOperation(operationToDiscard);
+            setOperationToDiscard(null);
+          }}
+          onCancel={() => setOperationToDiscard(null)}
+        />
+      )}
+    </StackScreen>
+  );
 }
