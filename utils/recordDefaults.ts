@@ -55,7 +55,10 @@ const SHORTLIST_DEFAULTS = {
 } satisfies Partial<Shortlist>;
 
 /** The values that a record shows for the fields that its pending create leaves to the server. */
-export function buildDefaultRecord(create: Operation, agent: Agent): SyncedRecord {
+export function buildDefaultRecord(
+  create: Pick<Operation, 'recordType' | 'recordId' | 'editedAt'>,
+  agent: Agent
+): SyncedRecord {
   const { recordType, recordId, editedAt } = create;
   const base = { id: recordId, agentId: agent.id, createdAt: editedAt, updatedAt: editedAt };
   switch (recordType) {

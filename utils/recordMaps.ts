@@ -12,7 +12,14 @@ export interface RecordWrite {
   record: SyncedRecord | null;
 }
 
-const RECORD_TYPES: RecordType[] = ['agent', 'property', 'lead', 'visit', 'enquiry', 'shortlist'];
+export const RECORD_TYPES: RecordType[] = [
+  'agent',
+  'property',
+  'lead',
+  'visit',
+  'enquiry',
+  'shortlist',
+];
 
 export const EMPTY_RECORD_MAPS: RecordMaps = {
   agent: new Map(),

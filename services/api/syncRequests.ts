@@ -5,7 +5,7 @@ import { createResponseError } from './apiError';
 import type { DoorfolioApi, SyncResponse } from './generated';
 import type { Client } from './generated/client';
 
-const COLLECTION_PATHS: Record<RecordType, string> = {
+export const COLLECTION_PATHS: Record<RecordType, string> = {
   agent: '/agent',
   property: '/properties',
   lead: '/leads',
