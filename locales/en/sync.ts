@@ -15,8 +15,10 @@ export const sync = {
     properties_other: 'Your plan allows {{count}} properties.',
     photos_one: 'Your plan allows {{count}} photo per property.',
     photos_other: 'Your plan allows {{count}} photos per property.',
-    activation_one: 'Your plan allows {{count}} property. Delete some or upgrade to activate this one.',
-    activation_other: 'Your plan allows {{count}} properties. Delete some or upgrade to activate this one.',
+    activation_one:
+      'Your plan allows {{count}} property. Delete some or upgrade to activate this one.',
+    activation_other:
+      'Your plan allows {{count}} properties. Delete some or upgrade to activate this one.',
   },
   recordType: {
     agent: 'Profile',

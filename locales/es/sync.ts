@@ -17,8 +17,10 @@ export const sync: typeof english = {
     properties_other: 'Tu plan permite {{count}} propiedades.',
     photos_one: 'Tu plan permite {{count}} foto por propiedad.',
     photos_other: 'Tu plan permite {{count}} fotos por propiedad.',
-    activation_one: 'Tu plan permite {{count}} propiedad. Elimina algunas o mejora tu plan para activar esta.',
-    activation_other: 'Tu plan permite {{count}} propiedades. Elimina algunas o mejora tu plan para activar esta.',
+    activation_one:
+      'Tu plan permite {{count}} propiedad. Elimina algunas o mejora tu plan para activar esta.',
+    activation_other:
+      'Tu plan permite {{count}} propiedades. Elimina algunas o mejora tu plan para activar esta.',
   },
   recordType: {
     agent: 'perfil',

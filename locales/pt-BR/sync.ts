@@ -17,8 +17,10 @@ export const sync: typeof english = {
     properties_other: 'Seu plano permite {{count}} imóveis.',
     photos_one: 'Seu plano permite {{count}} foto por imóvel.',
     photos_other: 'Seu plano permite {{count}} fotos por imóvel.',
-    activation_one: 'Seu plano permite {{count}} imóvel. Exclua alguns ou mude de plano para ativar este.',
-    activation_other: 'Seu plano permite {{count}} imóveis. Exclua alguns ou mude de plano para ativar este.',
+    activation_one:
+      'Seu plano permite {{count}} imóvel. Exclua alguns ou mude de plano para ativar este.',
+    activation_other:
+      'Seu plano permite {{count}} imóveis. Exclua alguns ou mude de plano para ativar este.',
   },
   recordType: {
     agent: 'perfil',

@@ -1,6 +1,9 @@
-import { addDays } from 'date-fns/addDays';
 import { randomUUID } from 'node:crypto';
 
+import { addDays } from 'date-fns/addDays';
+
+import { buildNewAgent } from '../../dev/memoryServer/newAgent';
+import type { Operation } from '../../utils/operations';
 import type { Agent, Enquiry, Lead, Photo, Property, Shortlist, Visit } from '../../utils/records';
 
 const AGENT_ID = '00000000-0000-4000-8000-000000000001';
@@ -12,25 +15,8 @@ function buildRecordBase() {
 
 export function buildAgent(fields = {}): Agent {
   return {
+    ...buildNewAgent({ name: 'Ana Souza', email: 'ana@example.com', slug: 'ana-souza' }),
     id: AGENT_ID,
-    name: 'Ana Souza',
-    email: 'ana@example.com',
-    slug: 'ana-souza',
-    publicUrl: 'https://doorfolio.example/@ana-souza',
-    photoStorageKey: null,
-    photoUrl: null,
-    bio: '',
-    phone: null,
-    licenceNumber: '',
-    theme: { primary: '#0A6FB0', accent: '#01E8AD', mode: 'light' },
-    countryCode: 'BR',
-    currency: 'BRL',
-    timeZone: 'America/Sao_Paulo',
-    locale: 'en',
-    plan: 'free',
-    planExpiresAt: null,
-    upgradeRequestedAt: null,
-    deletionRequestedAt: null,
     createdAt: TIMESTAMP,
     updatedAt: TIMESTAMP,
     ...fields,
@@ -143,6 +129,21 @@ export function buildShortlist(fields = {}): Shortlist {
     token: 'shortlist-token',
     isRevoked: false,
     answers: [],
+    ...fields,
+  };
+}
+
+export function buildOperation(fields = {}): Operation {
+  return {
+    id: randomUUID(),
+    kind: 'update',
+    recordType: 'lead',
+    recordId: randomUUID(),
+    recordName: '',
+    fields: {},
+    editedAt: new Date().toISOString(),
+    internalErrorCount: 0,
+    refusal: null,
     ...fields,
   };
 }

@@ -11,7 +11,10 @@ export function buildPhotoFile() {
 }
 
 /** Creates built records through the API, in the given order and with their own ids. */
-export async function seedRecords(api, { properties = [], leads = [], visits = [], shortlists = [] }) {
+export async function seedRecords(
+  api,
+  { properties = [], leads = [], visits = [], shortlists = [] }
+) {
   for (const property of properties) {
     await seedProperty(api, property);
   }
@@ -31,7 +34,11 @@ async function seedProperty(api, { photos, status, ...fields }) {
   const body = omit(fields, [...SERVER_FIELDS, 'slug', 'publicUrl', 'publishedAt']);
   await api.createProperty({ body });
   for (const photo of photos) {
-    await uploadPropertyPhoto(api, { propertyId: fields.id, photoId: photo.id, file: buildPhotoFile() });
+    await uploadPropertyPhoto(api, {
+      propertyId: fields.id,
+      photoId: photo.id,
+      file: buildPhotoFile(),
+    });
   }
   if (status !== 'draft') {
     await api.updateProperty({ path, body: { status: 'active' } });

@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import './setupDatePickers';
 
 import { configure } from '@testing-library/react-native';
+import { Platform, ReactNativeVersion } from 'react-native';
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest')
@@ -23,14 +24,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// @react-navigation/stack reads the deprecated InteractionManager on import.
-jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
-  const warnOnce = jest.requireActual('react-native/Libraries/Utilities/warnOnce').default;
-  return {
-    __esModule: true,
-    default: (key, message) => key !== 'interaction-manager-deprecated' && warnOnce(key, message),
-  };
-});
+// The preset's placeholder version makes @react-navigation/stack load a deprecated module.
+Object.assign(Platform.constants.reactNativeVersion, ReactNativeVersion);
 
 configure({ asyncUtilTimeout: 20_000 });
 
