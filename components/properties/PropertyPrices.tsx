@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormatLocale } from '../../hooks/useFormatLocale';
+import { formatMoney } from '../../utils/numberFormat';
+import type { Property } from '../../utils/records';
+import { AppText } from '../common/AppText';
+
+const SIZES = {
+  large: { main: 'metric', secondary: 'label', period: 'small' },
+  small: { main: 'label', secondary: 'small', period: 'caption' },
+} as const;
+
+interface PropertyPricesProps {
+  property: Property;
+  size: keyof typeof SIZES;
+}
+
+export function PropertyPrices({ property, size }: PropertyPricesProps): ReactElement {
+  const { t } = useTranslation('portfolio');
+  const locale = useFormatLocale();
+  const variants = SIZES[size];
+  const salePrice = property.transaction === 'rent' ? null : property.salePrice;
+  const rentPrice = property.transaction === 'sale' ? null : property.rentPrice;
+
+  if (salePrice === null && rentPrice === null) {
+    return (
+      <AppText variant={variants.secondary} color="muted">
+        {t('noPrice')}
+      </AppText>
+    );
+  }
+  return (
+    <View className="flex-row flex-wrap items-baseline gap-x-3">
+      {salePrice !== null && (
+        <AppText variant={variants.main} weight="bold" color="primary">
+          {formatMoney(salePrice, property.currency, locale)}
+        </AppText>
+      )}
+      {rentPrice !== null && (
+        <AppText
+          variant={salePrice === null ? variants.main : variants.secondary}
+          weight="bold"
+          color="primary">
+          {formatMoney(rentPrice, property.currency, locale)}
+          <AppText variant={variants.period} color="muted">
+            {t('perMonth')}
+          </AppText>
+        </AppText>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,109 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormatLocale } from '../../hooks/useFormatLocale';
+import { formatPriceInput } from '../../utils/numberFormat';
+import { EMPTY_FILTERS, filterProperties, type PropertyFilters } from '../../utils/propertyFilters';
+import { propertyFilterSchema } from '../../utils/propertyFilterSchema';
+import { PROPERTY_TYPES } from '../../utils/propertyFormSchema';
+import type { Property } from '../../utils/records';
+import { ActionButton } from '../common/ActionButton';
+import { FormTextField } from '../common/FormTextField';
+import { OptionalChoiceField } from './OptionalChoiceField';
+
+const BEDROOM_COUNTS = [1, 2, 3, 4];
+
+interface FiltersFormProps {
+  properties: readonly Property[];
+  initialFilters: PropertyFilters;
+  onApply: (filters: PropertyFilters) => void;
+}
+
+export function FiltersForm({
+  properties,
+  initialFilters,
+  onApply,
+}: FiltersFormProps): ReactElement {
+  const { t } = useTranslation(['portfolio', 'common']);
+  const locale = useFormatLocale();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(propertyFilterSchema),
+    defaultValues: {
+      ...initialFilters,
+      minPrice: formatPriceInput(initialFilters.minPrice, locale),
+      maxPrice: formatPriceInput(initialFilters.maxPrice, locale),
+    },
+  });
+  const { data: validFilters } = propertyFilterSchema.safeParse(useWatch({ control }));
+  const submitLabel = validFilters
+    ? t('filters.showResults', { count: filterProperties(properties, validFilters).length })
+    : t('filters.apply');
+
+  return (
+    <>
+      <Controller
+        control={control}
+        name="transaction"
+        render={({ field }) => (
+          <OptionalChoiceField
+            label={t('filters.transaction')}
+            choices={['sale', 'rent'] as const}
+            getLabel={(transaction) => t(`common:transaction.${transaction}`)}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="propertyType"
+        render={({ field }) => (
+          <OptionalChoiceField
+            label={t('filters.propertyType')}
+            choices={PROPERTY_TYPES}
+            getLabel={(propertyType) => t(`common:propertyType.${propertyType}`)}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="minBedrooms"
+        render={({ field }) => (
+          <OptionalChoiceField
+            label={t('features.bedrooms')}
+            choices={BEDROOM_COUNTS}
+            getLabel={(count) => `${count}+`}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <View className="flex-row gap-3">
+        {(['minPrice', 'maxPrice'] as const).map((name) => (
+          <FormTextField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`filters.${name}`)}
+            placeholder={t('filters.any')}
+            inputMode="decimal"
+            className="flex-1"
+          />
+        ))}
+      </View>
+      <View className="mt-2 flex-row gap-3">
+        <ActionButton
+          variant="secondary"
+          label={t('common:actions.clear')}
+          onPress={() => onApply(EMPTY_FILTERS)}
+        />
+        <ActionButton label={submitLabel} onPress={handleSubmit(onApply)} className="flex-1" />
+      </View>
+    </>
+  );
+}
