@@ -10,6 +10,7 @@ from pathlib import Path
 from typing import Protocol
 
 from babel import Locale, localedata
+from babel.messages import Catalog
 from babel.messages.mofile import write_mo
 from babel.messages.pofile import read_po
 
@@ -76,6 +77,15 @@ def get_format_locale(agent: RegionSettings) -> Locale:
     return _load_format_locale(_get_language_subtag(agent.locale), agent.country_code)
 
 
+def get_catalog_path(locale: Language) -> Path:
+    return CATALOG_DIRECTORY / f"{locale}.po"
+
+
+def read_catalog(locale: Language) -> Catalog:
+    with get_catalog_path(locale).open("rb") as catalog_file:
+        return read_po(catalog_file)
+
+
 def _get_language_subtag(language_tag: str) -> str:
     return language_tag.strip().lower().replace("_", "-").partition("-")[0]
 
@@ -92,7 +102,6 @@ def _load_translations(locale: Language) -> NullTranslations:
     if locale == DEFAULT_LOCALE:
         return NullTranslations()
     compiled_catalog = BytesIO()
-    with (CATALOG_DIRECTORY / f"{locale}.po").open("rb") as catalog_file:
-        write_mo(compiled_catalog, read_po(catalog_file))
+    write_mo(compiled_catalog, read_catalog(locale))
     compiled_catalog.seek(0)
     return GNUTranslations(compiled_catalog)

@@ -15,12 +15,12 @@ FREE_TERMS = {
         "and inactive listings count towards the property limit."
     ),
     "pt-BR": (
-        "O plano Gratuito não tem custo nem prazo. Ele inclui seu minissite, clientes, visitas e "
+        "O plano grátis não tem custo nem prazo. Ele inclui seu minissite, clientes, visitas e "
         "estatísticas, dentro dos limites de imóveis e fotos exibidos no aplicativo. Rascunhos e "
         "anúncios inativos contam para o limite de imóveis."
     ),
     "es": (
-        "El plan Gratuito no tiene costo ni vencimiento. Incluye tu minisitio, clientes, visitas "
+        "El plan gratis no tiene costo ni vencimiento. Incluye tu minisitio, clientes, visitas "
         "y estadísticas, dentro de los límites de propiedades y fotos que muestra la aplicación. "
         "Los borradores y los anuncios inactivos cuentan para el límite de propiedades."
     ),
@@ -39,7 +39,7 @@ PREMIUM_TERMS = {
         "fatura por e-mail, e o Premium começa após o pagamento. Não há renovação nem cobrança "
         "automática. Para renovar ou cancelar, use Gerenciar assinatura.\n\n"
         "Quando o Premium termina, nada é excluído. Seus anúncios ativos mais antigos continuam "
-        "no ar até o limite do plano Gratuito, e os demais ficam inativos. Você pode reativá-los "
+        "no ar até o limite do plano grátis, e os demais ficam inativos. Você pode reativá-los "
         "quando estiver dentro desse limite ou voltar ao Premium."
     ),
     "es": (
@@ -47,7 +47,7 @@ PREMIUM_TERMS = {
         "Enviamos la factura por correo, y Premium empieza una vez pagada. No hay renovaciones "
         "ni cobros automáticos. Para renovar o cancelar, usa Gestionar suscripción.\n\n"
         "Cuando Premium termina, no se elimina nada. Tus anuncios activos más antiguos siguen "
-        "publicados hasta el límite del plan Gratuito, y los demás quedan inactivos. Puedes "
+        "publicados hasta el límite del plan gratis, y los demás quedan inactivos. Puedes "
         "reactivarlos cuando estés dentro de ese límite o vuelvas a Premium."
     ),
 }
