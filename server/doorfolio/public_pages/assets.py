@@ -12,9 +12,18 @@ from fontTools.varLib.instancer import instantiateVariableFont
 STATIC_DIRECTORY = Path(__file__).parent / "static"
 
 # In cascade order.
-STYLESHEET_NAMES = ("base", "controls", "cards", "hero", "gallery", "property", "enquiry")
+STYLESHEET_NAMES = (
+    "base",
+    "controls",
+    "cards",
+    "hero",
+    "gallery",
+    "property",
+    "enquiry",
+    "loading",
+)
 # `stats` is last, because it throws in a browser that blocks all storage.
-SCRIPT_NAMES = ("gallery", "share", "stats")
+SCRIPT_NAMES = ("loading", "gallery", "share", "stats")
 
 # Latin-1, general punctuation and the euro sign cover English, Portuguese and Spanish.
 FONT_CODE_POINTS = (*range(0x20, 0x100), *range(0x2010, 0x2030), 0x20AC)

@@ -25,7 +25,7 @@
   {% endif %}
   <meta name="theme-color" content="{{ theme_color }}">
   <link rel="icon" href="/assets/icon.svg" type="image/svg+xml">
-  <link rel="preload" href="/assets/nunito.woff2" as="font" type="font/woff2" crossorigin>
+  <link rel="preload" href="/assets/nunito.woff2" as="font" type="font/woff2" fetchpriority="low" crossorigin>
   <style>{{ stylesheet | safe }}</style>
   {% if metadata.structured_data %}
   <script type="application/ld+json">

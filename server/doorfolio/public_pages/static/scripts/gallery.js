@@ -10,6 +10,7 @@ function initializeCarousel(carousel) {
     nextButton.disabled = track.scrollLeft + track.clientWidth > track.scrollWidth - 2;
   }
 
+  // Inside a scroll container, some browsers start a lazy image only once it is visible.
   function preloadNextSlides() {
     const slides = [...track.children].slice(getSlideIndex(), getSlideIndex() + 3);
     for (const slide of slides) slide.querySelector('img').loading = 'eager';
@@ -18,7 +19,6 @@ function initializeCarousel(carousel) {
   new ResizeObserver(updateControls).observe(track);
   track.addEventListener('scroll', updateControls);
   track.addEventListener('scroll', preloadNextSlides);
-  track.addEventListener('pointerdown', preloadNextSlides);
   previousButton.addEventListener('click', () => track.scrollBy(-track.clientWidth, 0));
   nextButton.addEventListener('click', () => track.scrollBy(track.clientWidth, 0));
 }

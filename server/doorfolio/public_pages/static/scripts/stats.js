@@ -15,6 +15,7 @@ function postEvent(type) {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify({ propertyId, type, source: isFromProfile ? 'profile' : 'direct' }),
+    priority: 'low',
     // A contact button leaves the page before the request completes.
     keepalive: true,
   });

@@ -25,8 +25,6 @@
   aspect-ratio: 3 / 2;
   overflow: hidden;
   background: var(--tint);
-  /* Defers the download further than loading="lazy", which reaches several screens ahead. */
-  content-visibility: auto;
 }
 
 .card-photo img {

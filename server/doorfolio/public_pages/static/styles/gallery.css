@@ -21,11 +21,6 @@
   scroll-snap-align: start;
 }
 
-/* Keeps loading="lazy" from downloading slides before the visitor swipes. */
-.carousel-track li:nth-child(n + 3) {
-  content-visibility: auto;
-}
-
 .carousel-counter {
   position: absolute;
   right: var(--gutter);
