@@ -5,6 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Request, Response
 
 from doorfolio.auth.dependencies import CurrentAgent, OptionalAgent
+from doorfolio.database import open_transaction
 from doorfolio.dependencies import AppResources, DatabaseSession
 from doorfolio.errors import AuthenticationError
 from doorfolio.models import StatSource
@@ -30,14 +31,15 @@ async def record_stat_event(
 ) -> None:
     """Count a view, click or share. Source `app` needs the owner's token; the others need none."""
     await enforce_rate_limit(resources, EVENT_RATE_LIMIT, client_address)
-    async with resources.autocommit_engine.connect() as connection:
-        if event.source != StatSource.APP:
-            visitor_id = renew_visitor_cookie(request, response)
-            await service.record_visitor_event(connection, event, visitor_id)
-        elif agent is not None:
-            await service.record_agent_event(connection, event, agent)
-        else:
+    if event.source == StatSource.APP:
+        if agent is None:
             raise AuthenticationError
+        async with open_transaction(resources.session_factory) as session:
+            await service.record_agent_event(session, event, agent)
+    else:
+        visitor_id = renew_visitor_cookie(request, response)
+        async with resources.autocommit_engine.connect() as connection:
+            await service.record_visitor_event(connection, event, visitor_id)
 
 
 @router.get("/properties/{property_id}/stats")

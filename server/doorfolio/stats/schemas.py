@@ -1,11 +1,16 @@
 import datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from doorfolio.models import StatEventType, StatSource
 from doorfolio.schemas import RequestModel, ResponseModel
 
 
 class StatEventRequest(RequestModel):
+    id: UUID | None = Field(
+        default=None, description="With source `app`, a replay of the same id counts nothing."
+    )
     property_id: UUID
     type: StatEventType
     source: StatSource

@@ -5,10 +5,19 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import bindparam, select, text
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from doorfolio.errors import NotFoundError
-from doorfolio.models import Agent, Property, PropertyStatus, StatDaily, StatEventType, StatTotal
+from doorfolio.models import (
+    Agent,
+    AppliedOperation,
+    Property,
+    PropertyStatus,
+    StatDaily,
+    StatEventType,
+    StatTotal,
+)
 from doorfolio.models.base import get_current_time
 from doorfolio.stats.schemas import (
     DailyStatCounts,
@@ -79,15 +88,15 @@ async def record_visitor_event(
     await _count_event(connection, event, time_zone, visitor_id)
 
 
-async def record_agent_event(
-    connection: AsyncConnection, event: StatEventRequest, agent: Agent
-) -> None:
+async def record_agent_event(session: AsyncSession, event: StatEventRequest, agent: Agent) -> None:
     """Count a share by the property's owner. The owner's views and clicks count nothing."""
     owned_property_query = select(Property.id).filter_by(id=event.property_id, agent_id=agent.id)
-    if await connection.scalar(owned_property_query) is None:
+    if await session.scalar(owned_property_query) is None:
         raise NotFoundError
-    if event.type == StatEventType.SHARE:
-        await _count_event(connection, event, agent.time_zone, visitor_id=None)
+    if event.type != StatEventType.SHARE:
+        return
+    if event.id is None or await _try_reserve_event_id(session, event, agent):
+        await _count_event(await session.connection(), event, agent.time_zone, visitor_id=None)
 
 
 async def read_property_stats(
@@ -118,6 +127,19 @@ async def _list_daily_counts(
     )
     counts_by_day = {row.date: DailyStatCounts.model_validate(row) for row in rows}
     return [counts_by_day.get(day) or DailyStatCounts(date=day) for day in days]
+
+
+async def _try_reserve_event_id(
+    session: AsyncSession, event: StatEventRequest, agent: Agent
+) -> bool:
+    """Store event.id as an idempotency key. Return False if it was stored before."""
+    statement = (
+        insert(AppliedOperation)
+        .values(agent_id=agent.id, idempotency_key=event.id, record_id=event.property_id)
+        .on_conflict_do_nothing()
+        .returning(AppliedOperation.idempotency_key)
+    )
+    return await session.scalar(statement) is not None
 
 
 async def _count_event(

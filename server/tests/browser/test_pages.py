@@ -2,7 +2,7 @@ import pytest
 from playwright.sync_api import expect
 
 from tests.support.pages import PAGE_KINDS, PROFILE_PATH, UNAVAILABLE_HEADING, create_page_path
-from tests.support.records import patch_record
+from tests.support.records import create_active_property, patch_record
 
 RECORD_VIOLATIONS_SCRIPT = """
     window.violations = [];
@@ -97,6 +97,18 @@ def test_gallery_advances_to_the_next_photo(page, property_url):
 
     expect(page.get_by_role("img", name="Photo 2 of 2")).to_be_in_viewport(ratio=0.9)
     expect(page.locator(".gallery .carousel-counter")).to_have_text("2 / 2")
+
+
+def test_gallery_defers_the_third_photo_until_an_interaction(page, agent_client):
+    property_ = create_active_property(agent_client, photo_count=3)
+    photos = page.locator(".gallery img")
+    page.goto(f"{PROFILE_PATH}/{property_['slug']}")
+    expect(photos.nth(1)).to_have_js_property("complete", True)
+    expect(photos.nth(2)).to_have_js_property("complete", False)
+
+    page.get_by_role("button", name="Next photo").click()
+
+    expect(photos.nth(2)).to_have_js_property("complete", True)
 
 
 def test_tapped_photo_opens_in_the_viewer(page, property_url):

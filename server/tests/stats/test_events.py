@@ -157,6 +157,15 @@ def test_app_share_by_the_owner_is_counted(agent_client, property_):
     assert fetch_totals(agent_client, property_)["shares"] == 1
 
 
+def test_app_share_counts_once_per_id(agent_client, property_):
+    replayed_id = str(uuid4())
+
+    for event_id in (replayed_id, replayed_id, str(uuid4())):
+        post_event(agent_client, property_, "share", source="app", id=event_id).raise_for_status()
+
+    assert fetch_totals(agent_client, property_)["shares"] == 2
+
+
 @pytest.mark.parametrize("event_type", ["view", "click"])
 def test_app_view_or_click_is_not_counted(agent_client, property_, event_type):
     response = post_event(agent_client, property_, event_type, source="app")

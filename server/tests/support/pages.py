@@ -50,9 +50,9 @@ def get_structured_data(page):
     return json.loads(page.find("script", type="application/ld+json").string)
 
 
-def post_event(client, property_, event_type="view", source="direct"):
+def post_event(client, property_, event_type="view", source="direct", **fields):
     body = {"propertyId": property_["id"], "type": event_type, "source": source}
-    return client.post("/stats/events", json=body)
+    return client.post("/stats/events", json=body | fields)
 
 
 def fetch_stats(agent_client, property_):
