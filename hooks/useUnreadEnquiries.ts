@@ -13,7 +13,10 @@ export function useUnreadEnquiryCount(): number {
   return useUnreadEnquiries().length;
 }
 
-export function useUnreadCountsByLeadId(): Partial<Record<string, number>> {
+export function useUnreadCountsByLeadId(): ReadonlyMap<string, number> {
   const unreadEnquiries = useUnreadEnquiries();
-  return useMemo(() => countBy(unreadEnquiries, (enquiry) => enquiry.leadId), [unreadEnquiries]);
+  return useMemo(
+    () => new Map(Object.entries(countBy(unreadEnquiries, (enquiry) => enquiry.leadId))),
+    [unreadEnquiries]
+  );
 }

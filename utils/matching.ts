@@ -28,6 +28,16 @@ type CheckResult = 'met' | 'failed' | 'unspecified' | 'incomparable';
 // Many leads name the same few neighbourhoods.
 const getNeighbourhoodKey = memoize(normalizeSearchText);
 
+export function hasPreferences(lead: Lead): boolean {
+  return (
+    lead.purchaseBudget !== null ||
+    lead.rentBudget !== null ||
+    lead.neighbourhoods.length > 0 ||
+    lead.propertyTypes.length > 0 ||
+    Boolean(lead.minBedrooms)
+  );
+}
+
 function checkBudget(
   budget: number | null,
   price: number | null,

@@ -7,7 +7,7 @@ import { findMatchingLeads, type Match } from '../../utils/matching';
 import type { Property } from '../../utils/records';
 import { Card } from '../common/Card';
 import { Section } from '../common/Section';
-import { ExpandableList } from './ExpandableList';
+import { ExpandableList } from '../common/ExpandableList';
 import { LeadSummaryRow } from './LeadSummaryRow';
 import { MatchReasons } from './MatchReasons';
 import { SectionPlaceholder } from './SectionPlaceholder';

@@ -6,7 +6,7 @@ import type { InvalidImportRow } from '../../services/api/generated';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Section } from '../common/Section';
-import { ExpandableList } from '../leads/ExpandableList';
+import { ExpandableList } from '../common/ExpandableList';
 
 export function InvalidRowsSection({ rows }: { rows: InvalidImportRow[] }): ReactElement {
   const { t } = useTranslation('transfer');

@@ -12,7 +12,7 @@ export const shortlists = {
   hiddenProperty: 'No longer shown',
   scheduleVisit: 'Schedule visit to {{title}}',
   resend: 'Resend',
-  message: 'Hi! Here is what I picked for you. Open the link and mark what you like: {{url}}',
+  message: 'Hi! Here is what I picked for you. Open the link and mark what you like.',
   revocation: {
     action: 'Revoke',
     title: 'Revoke this link?',
@@ -22,10 +22,11 @@ export const shortlists = {
   },
   form: {
     title: 'New shortlist',
-    introduction: 'Pick the properties to send to {{name}}.',
     searchPlaceholder: 'Search properties',
     groups: { matches: 'Matches', others: 'Other properties' },
-    selectedCount: 'Selected: {{selectedCount}}',
+    noSelection: 'Pick at least one property',
+    selection_one: '{{count}} property for {{name}}',
+    selection_other: '{{count}} properties for {{name}}',
     sendByWhatsApp: 'Send by WhatsApp',
     shareLink: 'Share link',
     offline: 'You’re offline. Creating the link needs a connection.',

@@ -18,7 +18,6 @@ export const leads: typeof english = {
       'Agrega a las personas que atiendes. Las consultas de tu minisitio también llegan aquí.',
     noResultsTitle: 'No se encontraron clientes',
     noResultsMessage: 'Prueba con otro nombre, número o estado.',
-    clearFilters: 'Mostrar todos los clientes',
   },
   fields: {
     name: 'Nombre',
@@ -39,6 +38,7 @@ export const leads: typeof english = {
     placeholder: 'Elige una fecha',
     tomorrow: 'Mañana',
     nextWeek: 'Próxima semana',
+    markDone: 'Completar',
     overdue: 'Atrasado desde el {{day}}',
     due: 'Seguimiento hoy',
     upcoming: 'Seguimiento el {{day}}',
@@ -47,21 +47,20 @@ export const leads: typeof english = {
     call: 'Llamar',
     whatsApp: 'WhatsApp',
     email: 'Correo',
-    sendEmail: 'Enviar correo',
     noApp: 'Ninguna app de este teléfono puede abrirlo.',
   },
   details: {
     title: 'Cliente',
     edit: 'Editar cliente',
     addedOn: 'Desde el {{date}}',
-    addNotes: 'Agregar notas',
+    editNotes: 'Editar notas',
     noNotes: 'Guarda en un solo lugar lo que te contó.',
     missingTitle: 'Este cliente fue eliminado',
     missingMessage: 'Puede que se haya eliminado en otro dispositivo.',
   },
   properties: {
     link: 'Vincular propiedades',
-    unlink: 'Desvincular {{title}}',
+    linkedCount: '{{linkedCount}} propiedades',
     empty: 'Aún no hay propiedades vinculadas.',
     emptyPortfolio: 'Aún no tienes propiedades. Agrega una desde Inicio.',
   },
@@ -82,7 +81,7 @@ export const leads: typeof english = {
     leadsTitle: 'Clientes compatibles',
     noPreferences:
       'Indica presupuesto, tipo, dormitorios o barrios para ver las propiedades que encajan.',
-    addPreferences: 'Agregar preferencias',
+    editPreferences: 'Editar preferencias',
     noProperties: 'Ninguna de tus propiedades activas cumple aún estas preferencias.',
     noLeads: 'Ningún cliente en curso busca aún una propiedad como esta.',
     purchaseBudget: 'Hasta {{amount}}',
@@ -114,14 +113,10 @@ export const leads: typeof english = {
     openDuplicate: 'Abrir ese cliente',
     deletedMeanwhile:
       'Este cliente se eliminó mientras lo editabas. Al guardar, se agrega como cliente nuevo.',
-    save: 'Guardar cliente',
     saved: 'Cliente guardado',
   },
   errors: {
-    nameRequired: 'Ingresa el nombre.',
     contactRequired: 'Ingresa un teléfono o un correo.',
-    invalidPhone: 'Ingresa el número completo, con código de área.',
-    invalidEmail: 'Ingresa un correo válido.',
     invalidBudget: 'Ingresa un monto mayor que cero, como 450000.',
     tooManyNeighbourhoods: 'Usa como máximo {{limit}} barrios.',
     neighbourhoodTooLong:

@@ -14,7 +14,7 @@ export const shortlists: typeof english = {
   hiddenProperty: 'Ya no se muestra',
   scheduleVisit: 'Programar visita: {{title}}',
   resend: 'Reenviar',
-  message: '¡Hola! Esto es lo que elegí para ti. Abre el enlace y marca lo que te guste: {{url}}',
+  message: '¡Hola! Esto es lo que elegí para ti. Abre el enlace y marca lo que te guste.',
   revocation: {
     action: 'Revocar',
     title: '¿Revocar este enlace?',
@@ -25,10 +25,11 @@ export const shortlists: typeof english = {
   },
   form: {
     title: 'Nueva selección',
-    introduction: 'Elige las propiedades para enviar a {{name}}.',
     searchPlaceholder: 'Buscar propiedades',
     groups: { matches: 'Compatibles', others: 'Otras propiedades' },
-    selectedCount: 'Seleccionadas: {{selectedCount}}',
+    noSelection: 'Elige al menos una propiedad',
+    selection_one: '{{count}} propiedad para {{name}}',
+    selection_other: '{{count}} propiedades para {{name}}',
     sendByWhatsApp: 'Enviar por WhatsApp',
     shareLink: 'Compartir enlace',
     offline: 'No tienes conexión. La necesitas para crear el enlace.',

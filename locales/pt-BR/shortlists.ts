@@ -14,7 +14,7 @@ export const shortlists: typeof english = {
   hiddenProperty: 'Não aparece mais',
   scheduleVisit: 'Agendar visita: {{title}}',
   resend: 'Reenviar',
-  message: 'Olá! Veja o que separei para você. Abra o link e marque o que gostar: {{url}}',
+  message: 'Olá! Veja o que separei para você. Abra o link e marque o que gostar.',
   revocation: {
     action: 'Revogar',
     title: 'Revogar este link?',
@@ -25,10 +25,11 @@ export const shortlists: typeof english = {
   },
   form: {
     title: 'Nova seleção',
-    introduction: 'Escolha os imóveis para enviar a {{name}}.',
     searchPlaceholder: 'Buscar imóveis',
     groups: { matches: 'Compatíveis', others: 'Outros imóveis' },
-    selectedCount: 'Selecionados: {{selectedCount}}',
+    noSelection: 'Escolha pelo menos um imóvel',
+    selection_one: '{{count}} imóvel para {{name}}',
+    selection_other: '{{count}} imóveis para {{name}}',
     sendByWhatsApp: 'Enviar pelo WhatsApp',
     shareLink: 'Compartilhar link',
     offline: 'Você está offline. É preciso ter conexão para criar o link.',

@@ -1,9 +1,79 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { StackScreen } from '../../components/common/StackScreen';
+import { Card } from '../../components/common/Card';
+import { DeleteRecordButton } from '../../components/common/DeleteRecordButton';
+import { RoundIconButton } from '../../components/common/RoundIconButton';
+import { ScrollScreen } from '../../components/common/ScrollScreen';
+import { ContactButtons } from '../../components/leadDetails/ContactButtons';
+import { ContactDetails } from '../../components/leadDetails/ContactDetails';
+import { DueFollowUpRow } from '../../components/leadDetails/DueFollowUpRow';
+import { EnquiriesSection } from '../../components/leadDetails/EnquiriesSection';
+import { FollowUpField } from '../../components/leads/FollowUpField';
+import { LeadFooterActions } from '../../components/leadDetails/LeadFooterActions';
+import { LeadHeader } from '../../components/leadDetails/LeadHeader';
+import { LeadNotesSection } from '../../components/leadDetails/LeadNotesSection';
+import { LeadStatusField } from '../../components/leads/LeadStatusField';
+import { LeadVisitsSection } from '../../components/leadDetails/LeadVisitsSection';
+import { LinkedPropertiesSection } from '../../components/leadDetails/LinkedPropertiesSection';
+import { MatchingPropertiesSection } from '../../components/leadDetails/MatchingPropertiesSection';
+import { MissingLeadView } from '../../components/leads/MissingLeadView';
+import { ShortlistsSection } from '../../components/shortlists/ShortlistsSection';
+import { useLeadUpdate } from '../../hooks/useLeadUpdate';
+import { useRecord } from '../../hooks/useRecords';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function LeadDetailsScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <StackScreen title={t('tabs.leads')} />;
+export function LeadDetailsScreen({ navigation, route }: ScreenProps<'LeadDetails'>): ReactElement {
+  const { t } = useTranslation('leads');
+  const { leadId } = route.params;
+  const lead = useRecord('lead', leadId);
+  const updateLead = useLeadUpdate(leadId);
+
+  if (!lead) return <MissingLeadView />;
+
+  const editButton = (
+    <RoundIconButton
+      icon="create-outline"
+      color="onBrand"
+      label={t('details.edit')}
+      onPress={() => navigation.navigate('LeadForm', { leadId })}
+    />
+  );
+
+  return (
+    <ScrollScreen
+      title={t('details.title')}
+      headerAction={editButton}
+      footer={<LeadFooterActions lead={lead} />}>
+      <View className="gap-4">
+        <LeadHeader lead={lead} />
+        <ContactButtons phone={lead.phone} email={lead.email} />
+        <Card className="gap-3">
+          <ContactDetails phone={lead.phone} email={lead.email} />
+        </Card>
+        <DueFollowUpRow lead={lead} />
+      </View>
+      <EnquiriesSection lead={lead} />
+      <LeadStatusField value={lead.status} onChange={(status) => updateLead({ status })} />
+      <FollowUpField
+        value={lead.followUpOn}
+        onChange={(followUpOn) => updateLead({ followUpOn })}
+      />
+      <LeadNotesSection lead={lead} />
+      <LeadVisitsSection lead={lead} />
+      <LinkedPropertiesSection lead={lead} />
+      <MatchingPropertiesSection lead={lead} />
+      <ShortlistsSection lead={lead} />
+      <DeleteRecordButton
+        recordType="lead"
+        recordId={leadId}
+        label={t('deletion.action')}
+        dialogTitle={t('deletion.title', { name: lead.name })}
+        dialogMessage={t('deletion.message')}
+        successMessage={t('deletion.done')}
+        onLeave={navigation.goBack}
+      />
+    </ScrollScreen>
+  );
 }

@@ -1,9 +1,59 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StackScreen } from '../../components/common/StackScreen';
+import { ActionButton } from '../../components/common/ActionButton';
+import { FormScreen } from '../../components/common/FormScreen';
+import { Notice } from '../../components/common/Notice';
+import { ContactFields } from '../../components/leadForm/ContactFields';
+import { PreferenceFields } from '../../components/leadForm/PreferenceFields';
+import { ProgressFields } from '../../components/leadForm/ProgressFields';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useLeadForm } from '../../hooks/useLeadForm';
+import type { ScreenProps } from '../../navigation/routes';
+import { showFailureToast, showInvalidFormToast, showToast } from '../../services/toast';
+import type { LeadFormValues } from '../../utils/leadFormSchema';
 
-export function LeadFormScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <StackScreen title={t('tabs.leads')} />;
+export function LeadFormScreen({ navigation, route }: ScreenProps<'LeadForm'>): ReactElement {
+  const { t } = useTranslation(['leads', 'common']);
+  const { leadId, initialFocus } = route.params ?? {};
+  const { form, isLeadDeleted, saveLead } = useLeadForm(leadId);
+  const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
+  const discardGuard = useDiscardGuard(isDirty);
+
+  async function saveAndLeave(values: LeadFormValues): Promise<void> {
+    const savedLeadId = await saveLead(values);
+    showToast(t('form.saved'));
+    discardGuard.allowLeaving();
+    if (savedLeadId === leadId) {
+      navigation.goBack();
+    } else {
+      navigation.replace('LeadDetails', { leadId: savedLeadId });
+    }
+  }
+
+  function submitForm(): void {
+    form.handleSubmit(saveAndLeave, showInvalidFormToast)().catch(showFailureToast);
+  }
+
+  const saveButton = (
+    <ActionButton
+      label={t('common:actions.save')}
+      // It stays disabled during the closing transition, where a second tap would save twice.
+      isLoading={isSubmitting || isSubmitSuccessful}
+      onPress={submitForm}
+      className="flex-1"
+    />
+  );
+
+  return (
+    <FormScreen
+      title={t(leadId ? 'form.editTitle' : 'form.createTitle')}
+      discardGuard={discardGuard}
+      footer={saveButton}>
+      {isLeadDeleted && <Notice tone="warning" message={t('form.deletedMeanwhile')} />}
+      <ContactFields form={form} leadId={leadId} />
+      <PreferenceFields control={form.control} shouldFocusBudget={initialFocus === 'budget'} />
+      <ProgressFields control={form.control} shouldFocusNotes={initialFocus === 'notes'} />
+    </FormScreen>
+  );
 }

@@ -1,14 +1,30 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FloatingButton } from '../../components/common/FloatingButton';
 import { PageTitle } from '../../components/common/PageTitle';
 import { TabScreen } from '../../components/common/TabScreen';
+import { LeadListSkeleton } from '../../components/leads/LeadListSkeleton';
+import { NoLeadsView } from '../../components/leads/NoLeadsView';
+import { SearchableLeadList } from '../../components/leads/SearchableLeadList';
+import { UnsyncedChangesNotice } from '../../components/sync/UnsyncedChangesNotice';
+import { useIsFirstSyncPending, useRecords } from '../../hooks/useRecords';
+import type { TabScreenProps } from '../../navigation/routes';
 
-export function LeadListScreen(): ReactElement {
-  const { t } = useTranslation();
+export function LeadListScreen({ navigation }: TabScreenProps<'Leads'>): ReactElement {
+  const { t } = useTranslation(['leads', 'common']);
+  const hasLeads = useRecords('lead').length > 0;
+  const isFirstSyncPending = useIsFirstSyncPending();
+  const placeholder = isFirstSyncPending ? <LeadListSkeleton /> : <NoLeadsView />;
+
   return (
     <TabScreen>
-      <PageTitle title={t('tabs.leads')} />
+      <PageTitle title={t('common:tabs.leads')} />
+      <UnsyncedChangesNotice />
+      {hasLeads ? <SearchableLeadList /> : placeholder}
+      {hasLeads && (
+        <FloatingButton label={t('addLead')} onPress={() => navigation.navigate('LeadForm')} />
+      )}
     </TabScreen>
   );
 }

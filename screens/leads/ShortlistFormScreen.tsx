@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { StackScreen } from '../../components/common/StackScreen';
+import { MissingLeadView } from '../../components/leads/MissingLeadView';
+import { ShortlistForm } from '../../components/shortlists/ShortlistForm';
+import { useRecord } from '../../hooks/useRecords';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function ShortlistFormScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <StackScreen title={t('tabs.leads')} />;
+export function ShortlistFormScreen({ route }: ScreenProps<'ShortlistForm'>): ReactElement {
+  const lead = useRecord('lead', route.params.leadId);
+  return lead ? <ShortlistForm lead={lead} /> : <MissingLeadView />;
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ActionButton } from '../common/ActionButton';
+import { ActionButton } from './ActionButton';
 
 const INITIAL_ITEM_COUNT = 3;
 const PAGE_SIZE = 10;

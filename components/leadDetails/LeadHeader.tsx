@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormatLocale } from '../../hooks/useFormatLocale';
+import { formatDate } from '../../utils/dateFormat';
+import type { Lead } from '../../utils/records';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { PendingMark } from '../sync/PendingMark';
+
+export function LeadHeader({ lead }: { lead: Lead }): ReactElement {
+  const { t } = useTranslation(['leads', 'common']);
+  const locale = useFormatLocale();
+  const date = formatDate(new Date(lead.createdAt), 'date', locale);
+
+  return (
+    <View className="flex-row items-center gap-4">
+      <Avatar name={lead.name} size={64} />
+      <View className="flex-1">
+        <AppText variant="metric" role="heading">
+          {lead.name}
+        </AppText>
+        <AppText variant="small" color="muted">
+          {`${t(`common:interest.${lead.interest}`)} · ${t('details.addedOn', { date })}`}
+        </AppText>
+      </View>
+      <PendingMark recordId={lead.id} />
+    </View>
+  );
+}

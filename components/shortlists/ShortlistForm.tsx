@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useMatchingProperties } from '../../hooks/useMatchingProperties';
+import { useOnlineAction } from '../../hooks/useOnlineAction';
+import { usePropertiesByIds } from '../../hooks/usePropertiesByIds';
+import { useShortlistCreation } from '../../hooks/useShortlistCreation';
+import { useShortlistSharing } from '../../hooks/useShortlistSharing';
+import { useIsOnline } from '../../hooks/useSync';
+import type { Lead } from '../../utils/records';
+import { ActionButton } from '../common/ActionButton';
+import { AppText } from '../common/AppText';
+import { BottomBar } from '../common/BottomBar';
+import { FormError } from '../common/FormError';
+import { Notice } from '../common/Notice';
+import { StackScreen } from '../common/StackScreen';
+import { ShortlistPropertyList } from './ShortlistPropertyList';
+
+const PRESELECTED_MATCH_COUNT = 5;
+
+export function ShortlistForm({ lead }: { lead: Lead }): ReactElement {
+  const { t } = useTranslation('shortlists');
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const createShortlist = useShortlistCreation(lead.id);
+  const shareShortlist = useShortlistSharing(lead);
+  const matchingProperties = useMatchingProperties(lead).map((match) => match.property);
+
+  const [editedIds, setEditedIds] = useState<string[] | null>(null);
+  const preselectedIds = matchingProperties.slice(0, PRESELECTED_MATCH_COUNT).map(({ id }) => id);
+  // A sync can deactivate or delete a selected property while the form is open.
+  const selectedIds = usePropertiesByIds(editedIds ?? preselectedIds)
+    .filter((property) => property.status === 'active')
+    .map((property) => property.id);
+
+  const sendAction = useOnlineAction(async () => {
+    const shortlist = await createShortlist(selectedIds);
+    // The agent can leave during a slow request; the lead's detail then offers Resend.
+    if (!navigation.isFocused()) return;
+    navigation.goBack();
+    await shareShortlist(shortlist);
+  });
+
+  return (
+    <StackScreen title={t('form.title')}>
+      <ShortlistPropertyList
+        matchingProperties={matchingProperties}
+        selectedIds={selectedIds}
+        onChange={setEditedIds}
+      />
+      <BottomBar>
+        <View className="flex-1 gap-2">
+          {isOnline ? (
+            <FormError message={sendAction.error?.message} />
+          ) : (
+            <Notice tone="warning" message={t('form.offline')} />
+          )}
+          <AppText variant="small" color="muted" numberOfLines={1} className="text-center">
+            {selectedIds.length > 0
+              ? t('form.selection', { count: selectedIds.length, name: lead.name })
+              : t('form.noSelection')}
+          </AppText>
+          <ActionButton
+            icon={lead.phone ? 'logo-whatsapp' : 'share-outline'}
+            label={t(lead.phone ? 'form.sendByWhatsApp' : 'form.shareLink')}
+            isLoading={sendAction.isRunning}
+            isDisabled={selectedIds.length === 0}
+            onPress={sendAction.run}
+          />
+        </View>
+      </BottomBar>
+    </StackScreen>
+  );
+}
