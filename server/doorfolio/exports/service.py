@@ -3,6 +3,7 @@
 import logging
 from collections.abc import AsyncIterable, AsyncIterator
 from functools import partial
+from pathlib import Path
 
 from stream_zip import AsyncMemberFile, async_stream_zip
 
@@ -15,7 +16,7 @@ from doorfolio.exports.columns import (
     build_visit_columns,
 )
 from doorfolio.exports.reader import AccountReader
-from doorfolio.exports.tables import export_json, export_json_and_spreadsheet
+from doorfolio.exports.tables import TableExporter
 from doorfolio.i18n import use_locale
 from doorfolio.leads.schemas import LeadResponse
 from doorfolio.models import Agent, Enquiry, Lead, Property, Shortlist, Visit
@@ -29,7 +30,7 @@ logger = logging.getLogger(__name__)
 
 
 async def stream_export(
-    resources: Resources, agent: Agent, *, include_photos: bool
+    resources: Resources, agent: Agent, temporary_directory: Path, *, include_photos: bool
 ) -> AsyncIterable[bytes]:
     """Return the archive's bytes. Records are read in batches as the caller consumes them."""
     reader = AccountReader(resources.session_factory, agent)
@@ -42,13 +43,14 @@ async def stream_export(
         visit_columns = build_visit_columns(property_titles, lead_names)
 
     serialize_property = partial(build_property_response, agent=agent, base_url=base_url)
+    tables = TableExporter(reader, temporary_directory)
     sections = [
         _export_agent(agent, base_url),
-        export_json_and_spreadsheet(reader, Property, serialize_property, property_columns),
-        export_json_and_spreadsheet(reader, Lead, LeadResponse.model_validate, lead_columns),
-        export_json_and_spreadsheet(reader, Visit, VisitResponse.model_validate, visit_columns),
-        export_json(reader, Enquiry, EnquiryResponse.model_validate),
-        export_json(reader, Shortlist, ShortlistResponse.model_validate),
+        tables.export_json_and_spreadsheet(Property, serialize_property, property_columns),
+        tables.export_json_and_spreadsheet(Lead, LeadResponse.model_validate, lead_columns),
+        tables.export_json_and_spreadsheet(Visit, VisitResponse.model_validate, visit_columns),
+        tables.export_json(Enquiry, EnquiryResponse.model_validate),
+        tables.export_json(Shortlist, ShortlistResponse.model_validate),
     ]
     if include_photos:
         sections.append(_export_photos(reader, resources.storage))

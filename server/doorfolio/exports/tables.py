@@ -1,8 +1,8 @@
 """Exports the records of one table as archive members."""
 
 from collections.abc import AsyncIterable, AsyncIterator, Callable, Sequence
+from dataclasses import dataclass
 from pathlib import Path
-from tempfile import TemporaryDirectory
 from typing import TypeAlias
 
 from anyio import to_thread
@@ -17,27 +17,27 @@ from doorfolio.sync.reads import RecordT
 Serializer: TypeAlias = Callable[[RecordT], ResponseModel]
 
 
-async def export_json(
-    reader: AccountReader, model: type[RecordT], serialize: Serializer[RecordT]
-) -> AsyncIterator[AsyncMemberFile]:
-    yield _build_json_member(model, reader.read_batches(model), serialize)
+@dataclass(frozen=True)
+class TableExporter:
+    reader: AccountReader
+    temporary_directory: Path
 
+    async def export_json(
+        self, model: type[RecordT], serialize: Serializer[RecordT]
+    ) -> AsyncIterator[AsyncMemberFile]:
+        yield _build_json_member(model, self.reader.read_batches(model), serialize)
 
-async def export_json_and_spreadsheet(
-    reader: AccountReader,
-    model: type[RecordT],
-    serialize: Serializer[RecordT],
-    columns: Columns[RecordT],
-) -> AsyncIterator[AsyncMemberFile]:
-    """Fill the spreadsheet on disk while the JSON is being sent, and send it afterwards.
+    async def export_json_and_spreadsheet(
+        self, model: type[RecordT], serialize: Serializer[RecordT], columns: Columns[RecordT]
+    ) -> AsyncIterator[AsyncMemberFile]:
+        """Fill the spreadsheet on disk while the JSON is being sent, and send it afterwards.
 
-    An XLSX file has no bytes to send until it is complete, and the app abandons a download
-    that makes no progress for 15 seconds.
-    """
-    with TemporaryDirectory(prefix="doorfolio-export-") as directory:
-        path = Path(directory, f"{model.__tablename__}.xlsx")
-        spreadsheet = Spreadsheet(path, columns, reader.agent)
-        batches = _copy_to_spreadsheet(reader.read_batches(model), spreadsheet)
+        An XLSX file has no bytes to send until it is complete, and the app abandons a download
+        that makes no progress for 15 seconds.
+        """
+        path = self.temporary_directory / f"{model.__tablename__}.xlsx"
+        spreadsheet = Spreadsheet(path, columns, self.reader.agent)
+        batches = _copy_to_spreadsheet(self.reader.read_batches(model), spreadsheet)
         yield _build_json_member(model, batches, serialize)
         await to_thread.run_sync(spreadsheet.close)
         yield build_file_member(path)

@@ -70,19 +70,29 @@ def test_records_of_several_batches_are_each_exported_once(agent_client, databas
     assert sorted(row["ID"].value for row in read_sheet_rows(archive, "leads")) == expected_ids
 
 
-def test_bytes_are_sent_between_batches(agent_client, database, resources):
+def test_bytes_are_sent_between_batches(agent_client, database, resources, tmp_path):
     batch_count = 4
     insert_leads(agent_client, database, batch_count * MAX_PAGE_SIZE)
     agent = database.fetch_value(select(Agent))
 
     async def list_query_counts_at_each_chunk():
         with record_queries() as statements:
-            chunks = await stream_export(resources, agent, include_photos=False)
+            chunks = await stream_export(resources, agent, tmp_path, include_photos=False)
             return [len(statements) async for _ in chunks]
 
     query_counts = agent_client.portal.call(list_query_counts_at_each_chunk)
 
     assert len(set(query_counts)) >= batch_count
+
+
+def test_export_leaves_no_temporary_files(agent_client, tmp_path, monkeypatch):
+    temporary_directory = tmp_path / "temporary"
+    temporary_directory.mkdir()
+    monkeypatch.setattr("tempfile.tempdir", str(temporary_directory))
+
+    download_export(agent_client)
+
+    assert list(temporary_directory.iterdir()) == []
 
 
 def test_photos_are_omitted_by_default(agent_client):
