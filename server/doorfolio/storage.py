@@ -1,7 +1,8 @@
 """Media file storage on a local directory or an S3-compatible bucket."""
 
+import asyncio
 from collections.abc import AsyncIterator
-from contextlib import suppress
+from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
 from datetime import datetime
 
@@ -9,6 +10,8 @@ from obstore.exceptions import BaseError
 from obstore.store import LocalStore, ObjectStore, from_url
 
 LIST_BATCH_SIZE = 1000
+# Shorter than the app's request timeout. obstore alone would retry for three minutes.
+OPERATION_TIMEOUT_SECONDS = 10
 # obstore raises built-in OS errors for some failures and its own for the rest.
 STORAGE_ERRORS = (BaseError, OSError)
 
@@ -25,17 +28,20 @@ class MediaStorage:
 
     async def write_file(self, key: str, content: bytes) -> None:
         """Write atomically: a reader never sees a partial file."""
-        await self._store.put_async(key, content)
+        async with _limit_duration(key):
+            await self._store.put_async(key, content)
 
     async def read_file(self, key: str) -> bytes:
         """Raise FileNotFoundError if `key` does not exist."""
-        result = await self._store.get_async(key)
-        return (await result.bytes_async()).to_bytes()
+        async with _limit_duration(key):
+            result = await self._store.get_async(key)
+            return (await result.bytes_async()).to_bytes()
 
     async def delete_file(self, key: str) -> None:
         # S3 accepts a missing key and the local store raises. Both must be idempotent.
         with suppress(FileNotFoundError):
-            await self._store.delete_async(key)
+            async with _limit_duration(key):
+                await self._store.delete_async(key)
 
     async def list_files(self) -> AsyncIterator[list[StoredFile]]:
         """Yield every stored file, in batches of at most LIST_BATCH_SIZE."""
@@ -48,3 +54,13 @@ def create_media_storage(url: str) -> MediaStorage:
     if url.startswith("file://"):
         return MediaStorage(LocalStore.from_url(url, mkdir=True))
     return MediaStorage(from_url(url))
+
+
+@asynccontextmanager
+async def _limit_duration(key: str) -> AsyncIterator[None]:
+    # obstore's own timeout is a client option, and passing one disables AWS_ALLOW_HTTP.
+    try:
+        async with asyncio.timeout(OPERATION_TIMEOUT_SECONDS):
+            yield
+    except TimeoutError as error:
+        raise ConnectionError(f"The media storage did not answer for key={key}") from error
