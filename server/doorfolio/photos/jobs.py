@@ -17,6 +17,9 @@ MIN_ORPHAN_AGE = timedelta(days=1)
 
 async def delete_orphan_files(session: AsyncSession, storage: MediaStorage) -> None:
     """Delete old photo files that no row refers to. Files with other names are never touched."""
+    if await session.scalar(select(Agent.id).limit(1)) is None:
+        # In a database that is about to be restored, every file would look like an orphan.
+        return
     cutoff_time = get_current_time() - MIN_ORPHAN_AGE
     async for files in storage.list_files():
         old_file_keys = [file.key for file in files if file.modified_at < cutoff_time]

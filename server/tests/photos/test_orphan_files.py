@@ -12,7 +12,7 @@ def set_file_ages(media_directory, hours):
         os.utime(path, (timestamp, timestamp))
 
 
-def test_orphan_older_than_a_day_is_deleted(run_jobs, media_directory):
+def test_orphan_older_than_a_day_is_deleted(agent_client, run_jobs, media_directory):
     (media_directory / get_variant_key(generate_storage_key(), 480)).touch()
     set_file_ages(media_directory, hours=25)
 
@@ -21,7 +21,7 @@ def test_orphan_older_than_a_day_is_deleted(run_jobs, media_directory):
     assert list_stored_files(media_directory) == set()
 
 
-def test_orphan_newer_than_a_day_is_kept(run_jobs, media_directory):
+def test_orphan_newer_than_a_day_is_kept(agent_client, run_jobs, media_directory):
     storage_key = generate_storage_key()
     (media_directory / storage_key).touch()
     set_file_ages(media_directory, hours=23)
@@ -42,7 +42,17 @@ def test_old_property_and_agent_photos_are_kept(agent_client, run_jobs, media_di
     assert list_stored_files(media_directory) == expected_files
 
 
-def test_old_file_that_is_no_photo_is_kept(run_jobs, media_directory):
+def test_empty_database_deletes_no_files(run_jobs, media_directory):
+    storage_key = generate_storage_key()
+    (media_directory / storage_key).touch()
+    set_file_ages(media_directory, hours=25)
+
+    run_jobs()
+
+    assert list_stored_files(media_directory) == {storage_key}
+
+
+def test_old_file_that_is_no_photo_is_kept(agent_client, run_jobs, media_directory):
     (media_directory / "backup.sql").touch()
     set_file_ages(media_directory, hours=25)
 
