@@ -1,10 +1,11 @@
 """Turns an uploaded file into an upright sRGB image with no metadata."""
 
 import logging
+import struct
 from io import BytesIO
 from typing import BinaryIO
 
-from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageCms, UnidentifiedImageError
 
 from doorfolio.errors import InvalidInputError
 from doorfolio.i18n import translate
@@ -13,6 +14,15 @@ MAX_MEGAPIXELS = 50
 MAX_LONG_EDGE = 1600
 # Pillow's JPEG plugin also opens MPO, the multi-picture JPEG that many cameras write.
 ACCEPTED_FORMATS = ("JPEG", "PNG")
+TRANSPOSES_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 # _check_pixel_count enforces a lower limit before decoding, with a message that names it.
 Image.MAX_IMAGE_PIXELS = None
@@ -29,13 +39,13 @@ def decode_photo(source: BinaryIO) -> Image.Image:
     """Return an RGB image of at most MAX_LONG_EDGE pixels, or raise InvalidPhotoError."""
     try:
         image = _load_reduced_image(source)
-        ImageOps.exif_transpose(image, in_place=True)
     except UnidentifiedImageError as error:
         message = translate("That file isn't a photo we can read. Use a JPEG or PNG.")
         raise InvalidPhotoError(message) from error
     except (OSError, SyntaxError, ValueError) as error:
         message = translate("That photo is damaged or incomplete. Choose another one.")
         raise InvalidPhotoError(message) from error
+    image = _apply_orientation(image)
     image = _convert_to_srgb(_remove_transparency(image), image.info.get("icc_profile"))
     image.info.clear()
     return image
@@ -68,6 +78,17 @@ def _convert_to_resizable_mode(image: Image.Image) -> Image.Image:
         # Pillow resizes these modes without interpolation.
         return image.convert("RGBA" if image.has_transparency_data else "RGB")
     return image
+
+
+def _apply_orientation(image: Image.Image) -> Image.Image:
+    # ImageOps.exif_transpose also rewrites the other tags, and fails if any is malformed.
+    try:
+        orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    except (IndexError, SyntaxError, ValueError, struct.error) as error:
+        logger.info("Ignoring unreadable EXIF data: %s", error)
+        return image
+    transpose = TRANSPOSES_BY_ORIENTATION.get(orientation)
+    return image if transpose is None else image.transpose(transpose)
 
 
 def _remove_transparency(image: Image.Image) -> Image.Image:

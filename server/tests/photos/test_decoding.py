@@ -2,7 +2,7 @@ import struct
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image, ImageCms
+from PIL import ExifTags, Image, ImageCms, ImageOps
 
 from doorfolio.photos.decoding import InvalidPhotoError, decode_photo
 from tests.support.photos import create_jpeg, encode_image
@@ -52,6 +52,35 @@ def test_exif_orientation_is_applied():
 
     assert image.size == (1200, 1600)
     assert_color(image, (255, 255, 255), point=(600, 0))
+
+
+@pytest.mark.parametrize("orientation", range(1, 9))
+def test_each_orientation_gives_the_same_pixels_as_pillow(orientation):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = orientation
+    content = encode_image(Image.frombytes("RGB", (3, 2), bytes(range(18))), "PNG", exif=exif)
+    expected_image = ImageOps.exif_transpose(Image.open(BytesIO(content)))
+
+    assert decode_content(content).tobytes() == expected_image.tobytes()
+
+
+def test_orientation_is_applied_although_another_exif_tag_is_malformed():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Camera"
+    ascii_type = 2
+    content = create_jpeg((64, 48), exif=exif).replace(
+        struct.pack(">HH", ExifTags.Base.Make, ascii_type),
+        struct.pack(">HH", ExifTags.Base.XResolution, ascii_type),
+    )
+
+    assert decode_content(content).size == (48, 64)
+
+
+def test_unreadable_exif_data_is_ignored():
+    content = encode_image(Image.new("RGB", (64, 48)), "PNG", exif=b"not EXIF data")
+
+    assert decode_content(content).size == (64, 48)
 
 
 def test_camera_mpo_file_gives_its_first_picture():
