@@ -14,6 +14,8 @@ const LAYERS = [
   'utils',
   'constants',
 ];
+/** Route and API types, which every layer may import. */
+const SHARED_TYPE_PATHS = { navigation: ['routes.ts'], services: ['api/generated'] };
 const PRODUCTION_PATHS = ['App.tsx', 'index.ts', 'config', 'locales', ...LAYERS];
 const PRODUCTION_FILES = [
   `{${PRODUCTION_PATHS.join()}}`,
@@ -24,7 +26,7 @@ const TEST_FILES = ['tests/**', '**/*.test.{ts,tsx}'];
 const layerZones = LAYERS.slice(0, -1).map((layer, index) => ({
   target: LAYERS.slice(index + 1),
   from: layer,
-  except: layer === 'navigation' ? ['routes.ts'] : [],
+  except: SHARED_TYPE_PATHS[layer] ?? [],
   message: `Imports run one way: ${LAYERS.join(', ')}.`,
 }));
 

@@ -1,4 +1,4 @@
-const IGNORED_DIRECTORIES = ['<rootDir>/server/', '<rootDir>/dev/dist-web/', '<rootDir>/dist/'];
+const IGNORED_DIRECTORIES = ['<rootDir>/server/', '/dist-web/', '<rootDir>/dist/'];
 
 // These packages publish untranspiled source, so Babel must process them.
 const SOURCE_PACKAGES = [
