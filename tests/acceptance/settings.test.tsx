@@ -1,0 +1,156 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { OFFLINE_MESSAGE, openProfileMenuItem, submitSignIn } from '../support/accountScreens';
+import { fillField, pressButton, pressDialogButton } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+import { serverHttp } from '../support/testServer';
+
+async function openSettings(seed) {
+  const app = await renderApp(seed);
+  await openProfileMenuItem('Settings');
+  return app;
+}
+
+async function renderAppWithUnsyncedBio() {
+  const app = await renderApp();
+  await app.goOffline();
+  await openProfileMenuItem('Edit profile');
+  await fillField('Bio', 'Homes in Savassi');
+  await pressButton('Save');
+  await screen.findByText('Profile saved');
+  return app;
+}
+
+async function expireSession(app) {
+  await app.account.api.signOut();
+  await app.goOnline();
+  await screen.findByRole('button', { name: 'Sign in' });
+}
+
+async function submitDeletion() {
+  await pressButton('Delete account');
+  await fillField('Type DELETE to confirm', 'DELETE');
+  await pressDialogButton('Delete');
+}
+
+describe('Settings', () => {
+  it('shows the app version', async () => {
+    await openSettings({ services: { getAppVersion: () => '4.2.0' } });
+
+    expect(screen.getByText('Doorfolio version 4.2.0')).toBeOnTheScreen();
+  });
+
+  it('returns to Sign in after signing out', async () => {
+    await openSettings();
+
+    await pressButton('Sign out');
+    await pressDialogButton('Sign out');
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  it('counts the unsynced changes that signing out would lose', async () => {
+    await renderAppWithUnsyncedBio();
+    await pressButton('Settings');
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText('1 change has not synced and will be lost.')).toBeOnTheScreen();
+  });
+});
+
+describe('an expired session', () => {
+  it('asks for sign-in and counts the waiting changes', async () => {
+    const app = await renderAppWithUnsyncedBio();
+
+    await expireSession(app);
+
+    expect(
+      screen.getByText(/Sign in again to sync 1 change saved on this phone/)
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(app.account.email);
+  });
+
+  it('sends the waiting changes after sign-in', async () => {
+    const app = await renderAppWithUnsyncedBio();
+    await expireSession(app);
+
+    await submitSignIn(app.account);
+    await screen.findByTestId('tab-Home');
+    await app.sync();
+
+    const { data: profilePage } = await serverHttp.get(app.account.agent.publicUrl);
+    expect(profilePage).toContain('Homes in Savassi');
+  });
+
+  it('can be ended from Sign in', async () => {
+    await expireSession(await renderAppWithUnsyncedBio());
+
+    await pressButton('Sign out instead');
+    await pressDialogButton('Sign out');
+
+    await waitFor(() => expect(screen.queryByText(/Your session has ended/)).not.toBeOnTheScreen());
+  });
+});
+
+describe('account deletion', () => {
+  it('is disabled until DELETE is typed in full', async () => {
+    await openSettings();
+    await pressButton('Delete account');
+
+    await fillField('Type DELETE to confirm', 'DELET');
+
+    expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
+  });
+
+  it('signs out and hides the public profile at once', async () => {
+    const { account } = await openSettings();
+
+    await submitDeletion();
+
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect((await serverHttp.get(account.agent.publicUrl)).status).toBe(404);
+  });
+
+  it('needs a connection', async () => {
+    const app = await openSettings();
+    await app.goOffline();
+
+    await submitDeletion();
+
+    expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+  });
+});
+
+describe('a screen that throws while rendering', () => {
+  const renderError = new Error('getAppVersion failed');
+  const services = {
+    getAppVersion() {
+      throw renderError;
+    },
+  };
+  let consoleErrorSpy;
+
+  // React logs every error that a boundary catches.
+  beforeEach(() => {
+    consoleErrorSpy = jest.spyOn(console, 'error').mockImplementation();
+  });
+
+  afterEach(() => {
+    consoleErrorSpy.mockRestore();
+  });
+
+  it('is reported to the crash reporter', async () => {
+    const app = await openSettings({ services });
+
+    expect(app.services.crashReporter.reportedErrors).toEqual([renderError]);
+  });
+
+  it('returns to Home after Retry', async () => {
+    await openSettings({ services });
+
+    await pressButton('Retry');
+
+    expect(await screen.findByTestId('tab-Home')).toBeSelected();
+  });
+});
