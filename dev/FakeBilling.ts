@@ -1,5 +1,6 @@
 import { ApiError } from '../services/api/apiError';
 import type { DoorfolioApi } from '../services/api/generated';
+import type { Client } from '../services/api/generated/client';
 import {
   fetchSubscription,
   PurchaseCancelledError,
@@ -18,6 +19,7 @@ export interface FakeBillingOptions {
 export class FakeBilling implements BillingService {
   constructor(
     private readonly api: DoorfolioApi,
+    private readonly client: Client,
     private readonly options: FakeBillingOptions = {}
   ) {}
 
@@ -52,8 +54,8 @@ export class FakeBilling implements BillingService {
   }
 
   private async recordPurchase(offerId: string): Promise<Subscription> {
-    // The SDK has no method for a dev route, so this uses its protected HTTP client.
-    const { data } = await this.api['client'].post<{ 200: Subscription }, unknown, true>({
+    // Dev routes are not in the OpenAPI file, so the SDK has no method for this one.
+    const { data } = await this.client.post<{ 200: Subscription }, unknown, true>({
       url: '/dev/purchases',
       security: [{ type: 'http', scheme: 'bearer' }],
       body: { offerId },

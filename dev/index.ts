@@ -13,7 +13,7 @@ const services: AppServices = {
   ...createDeviceServices({ bugsnagApiKey: null }),
   apiBaseUrl: getApiBaseUrl(),
   database: openDeviceDatabase(),
-  createBillingService: (api) => new FakeBilling(api),
+  createBillingService: (api, client) => new FakeBilling(api, client),
 };
 
 registerRootComponent(() => createElement(App, { services }));

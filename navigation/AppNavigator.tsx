@@ -8,6 +8,7 @@ import { OfflineBannerLayout } from '../components/sync/OfflineBannerLayout';
 import { useAppFonts } from '../hooks/useAppFonts';
 import { useAppLanguage } from '../hooks/useAppLanguage';
 import { useSessionStatus } from '../hooks/useSession';
+import { useShareEventDelivery } from '../hooks/useShareEvents';
 import { SignedInStack, SignedOutStack } from './StackNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
 
@@ -30,6 +31,8 @@ export function AppNavigator(): ReactElement | null {
 }
 
 function SignedInApp(): ReactElement {
+  useShareEventDelivery();
+
   return (
     <OfflineBannerLayout>
       <BottomSheetModalProvider>

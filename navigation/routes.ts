@@ -21,7 +21,7 @@ export type StackParamList = {
   PropertyDetails: { propertyId: string };
   PropertyForm: { propertyId?: string } | undefined;
   LeadDetails: { leadId: string };
-  LeadForm: { leadId?: string } | undefined;
+  LeadForm: { leadId?: string; initialFocus?: 'notes' | 'budget' } | undefined;
   ShortlistForm: { leadId: string };
   VisitForm: { visitId?: string; propertyId?: string; leadId?: string; date?: string } | undefined;
   ProfileForm: undefined;

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import appIcon from '../../assets/icon.png';
+import appLogo from '../../assets/splash.png';
 import { useColorTokens } from '../../hooks/useColorTokens';
 import { AppText } from '../common/AppText';
 import { KeyboardSafeScrollView } from '../common/KeyboardSafeScrollView';
@@ -70,7 +70,7 @@ export function AuthScreen({
 function Wordmark(): ReactElement {
   return (
     <View className="flex-row items-center justify-center gap-2.5">
-      <Image source={appIcon} className="size-11 rounded-xl" />
+      <Image source={appLogo} className="size-11" />
       <AppText variant="metric" color="primary">
         Doorfolio
       </AppText>

@@ -14,7 +14,8 @@ export interface FieldProps {
 }
 
 interface FieldFrameProps extends FieldProps {
-  counter?: ReactNode;
+  /** Shown at the end of the label's row. */
+  labelAccessory?: ReactNode;
   children: ReactNode;
 }
 
@@ -24,7 +25,7 @@ export function FieldFrame({
   isRequired = false,
   error,
   hint,
-  counter,
+  labelAccessory,
   className,
   children,
 }: FieldFrameProps): ReactElement {
@@ -40,7 +41,7 @@ export function FieldFrame({
             *
           </AppText>
         )}
-        {counter && <View className="ml-auto">{counter}</View>}
+        {labelAccessory && <View className="ml-auto">{labelAccessory}</View>}
       </View>
       {children}
       {caption ? (

@@ -9,11 +9,11 @@ interface InputBoxProps {
 }
 
 export function InputBox({ hasError, isFocused = false, children }: InputBoxProps): ReactElement {
-  const validBorderClass = isFocused ? 'border-primary' : 'border-border';
+  const validBorderClass = isFocused ? 'border-primary' : 'border-track';
   return (
     <View
       className={clsx(
-        'min-h-[52px] flex-row items-center rounded-xl border bg-surface',
+        'min-h-12 flex-row items-center rounded-xl border bg-surface',
         hasError ? 'border-error' : validBorderClass
       )}>
       {children}

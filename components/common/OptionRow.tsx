@@ -15,6 +15,8 @@ interface OptionRowProps {
   description?: string;
   leading?: ReactNode;
   role?: keyof typeof INDICATOR_ICONS;
+  /** For an option on a page, where it has no sheet around it. */
+  isBordered?: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
@@ -24,10 +26,12 @@ export function OptionRow({
   description,
   leading,
   role = 'radio',
+  isBordered = false,
   isSelected,
   onPress,
 }: OptionRowProps): ReactElement {
   const icons = INDICATOR_ICONS[role];
+  const unselectedClass = isBordered ? 'border-border' : 'border-transparent';
   return (
     <Pressable
       role={role}
@@ -37,7 +41,7 @@ export function OptionRow({
       onPress={() => onPress()}
       className={clsx(
         'min-h-[52px] flex-row items-center gap-3 rounded-2xl border-2 px-3 py-2 active:opacity-70',
-        isSelected ? 'border-primary bg-primary-tint' : 'border-transparent'
+        isSelected ? 'border-primary bg-primary-tint' : unselectedClass
       )}>
       {leading}
       <View className="flex-1">

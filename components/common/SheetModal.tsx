@@ -20,7 +20,7 @@ import { AppText } from './AppText';
 import { RoundIconButton } from './RoundIconButton';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
-const TOP_MARGIN = 24;
+const TOP_MARGIN = 8;
 
 export const IsInsideSheetContext = createContext(false);
 
@@ -85,7 +85,7 @@ function SheetHeader({ title, onClose }: Pick<SheetModalProps, 'title' | 'onClos
 
 function SheetContainer({ children }: PropsWithChildren): ReactElement {
   return (
-    <View style={styles.container} testID="sheet">
+    <View aria-modal style={styles.container} testID="sheet">
       {children}
     </View>
   );

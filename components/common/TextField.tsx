@@ -43,7 +43,7 @@ export function TextField({
       isRequired={isRequired}
       error={error}
       hint={hint}
-      counter={counter}
+      labelAccessory={counter}
       className={className}>
       <InputBox hasError={Boolean(error)} isFocused={isFocused}>
         {prefix ? (

@@ -16,6 +16,7 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): Re
     <View
       // The library keeps the last toast mounted off screen.
       aria-hidden={!isVisible}
+      testID="toast"
       style={SHADOWS.raised}
       className="pointer-events-none mx-6 flex-row items-center gap-2.5 rounded-[20px] border border-white/10 bg-toast px-4 py-3">
       <Icon

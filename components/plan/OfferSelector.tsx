@@ -24,10 +24,11 @@ export function OfferSelector({ offers }: { offers: Offer[] }): ReactElement {
   if (!selectedOffer) return <Notice message={t('noOffers')} />;
   return (
     <>
-      <View className="rounded-2xl bg-surface">
+      <View className="gap-2">
         {offers.map(({ id, title, price, currency, periodMonths }) => (
           <OptionRow
             key={id}
+            isBordered
             label={title}
             description={t('offerPrice', {
               count: periodMonths,
@@ -42,7 +43,7 @@ export function OfferSelector({ offers }: { offers: Offer[] }): ReactElement {
       <ActionButton
         label={tier === 'premium' ? t('renew') : t('upgrade')}
         isLoading={purchase.isRunning}
-        onPress={() => purchase.run(selectedOffer.id)}
+        onPress={() => void purchase.run(selectedOffer.id)}
       />
     </>
   );

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { useOffers } from '../../hooks/useBilling';
 import type { PlanLimits } from '../../utils/records';
 import { AppText } from '../common/AppText';
-import { ErrorStateView } from '../common/ErrorStateView';
 import { Icon } from '../common/Icon';
 import { LoadingSkeleton } from '../common/LoadingSkeleton';
+import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
 import { SkeletonBlock } from '../common/SkeletonBlock';
 import { OfferSelector } from './OfferSelector';
@@ -37,10 +37,14 @@ function BenefitLine({ text }: { text: string }): ReactElement {
 }
 
 function OfferList(): ReactElement {
+  const { t } = useTranslation();
   const { value: offers, errorMessage, refresh } = useOffers();
 
   if (offers) return <OfferSelector offers={offers} />;
-  if (errorMessage) return <ErrorStateView message={errorMessage} onRetry={refresh} />;
+  if (errorMessage) {
+    const action = { label: t('actions.retry'), onPress: refresh };
+    return <Notice tone="warning" message={errorMessage} action={action} />;
+  }
   return (
     <LoadingSkeleton className="gap-2">
       <SkeletonBlock className="h-16 rounded-2xl" />

@@ -8,8 +8,10 @@ import { Pressable, View } from 'react-native';
 import type { Swatch } from '../../constants/miniSiteSwatches';
 import { normalizeHexColor } from '../../utils/colorContrast';
 import type { Agent } from '../../utils/records';
+import { BaseTextInput } from '../common/BaseTextInput';
+import { FieldFrame } from '../common/FieldFrame';
 import { Icon } from '../common/Icon';
-import { TextField } from '../common/TextField';
+import { InputBox } from '../common/InputBox';
 
 interface ColorFieldProps {
   control: Control<Agent['theme']>;
@@ -22,20 +24,28 @@ export function ColorField({ control, name, swatches }: ColorFieldProps): ReactE
   const { t } = useTranslation('profile');
   const { field, fieldState } = useController({ control, name });
   const selectedColor = normalizeHexColor(field.value);
+  const label = t(`style.${name}`);
+
+  const hexInput = (
+    <View className="w-32">
+      <InputBox hasError={fieldState.invalid}>
+        <BaseTextInput
+          aria-label={label}
+          value={field.value}
+          onChangeText={field.onChange}
+          placeholder="#RRGGBB"
+          maxFontSizeMultiplier={1.2}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+      </InputBox>
+    </View>
+  );
 
   return (
-    <View className="gap-2">
-      <TextField
-        label={t(`style.${name}`)}
-        value={field.value}
-        onChangeText={field.onChange}
-        error={fieldState.error?.message}
-        placeholder="#RRGGBB"
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
+    <FieldFrame label={label} labelAccessory={hexInput} error={fieldState.error?.message}>
       <View className="flex-row justify-between">
         {swatches.map((swatch) => (
           <SwatchButton
@@ -46,7 +56,7 @@ export function ColorField({ control, name, swatches }: ColorFieldProps): ReactE
           />
         ))}
       </View>
-    </View>
+    </FieldFrame>
   );
 }
 

@@ -17,7 +17,7 @@ const services: AppServices = {
   ...fakeDeviceServices,
   apiBaseUrl: window.location.origin,
   database: createMemoryDatabase(),
-  createBillingService: (api) => new FakeBilling(api),
+  createBillingService: (api, client) => new FakeBilling(api, client),
 };
 
 registerRootComponent(() => createElement(App, { services }));

@@ -89,4 +89,5 @@ export const common = {
     cancelled: 'Cancelled',
     no_show: 'No-show',
   },
+  showMore: 'Show more ({{remainingCount}})',
 };

@@ -12,7 +12,7 @@ export const plan = {
   activeUntil: 'Active until {{date}}',
   usage: {
     properties: 'Properties',
-    photos: 'Most photos on a property',
+    photos: 'Photos per property',
     amount: '{{used}} of {{limit}}',
   },
   benefits: {

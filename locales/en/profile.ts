@@ -1,7 +1,6 @@
 export const profile = {
   link: {
     title: 'Your mini-site',
-    open: 'Open your mini-site',
     shareMessage: 'Take a look at my properties:',
   },
   missingPhone: {

@@ -14,7 +14,7 @@ export const plan: typeof english = {
   activeUntil: 'Activo hasta el {{date}}',
   usage: {
     properties: 'Propiedades',
-    photos: 'Más fotos en una propiedad',
+    photos: 'Fotos por propiedad',
     amount: '{{used}} de {{limit}}',
   },
   benefits: {

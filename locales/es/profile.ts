@@ -3,7 +3,6 @@ import type { profile as english } from '../en/profile';
 export const profile: typeof english = {
   link: {
     title: 'Tu minisitio',
-    open: 'Abrir tu minisitio',
     shareMessage: 'Mira mis propiedades:',
   },
   missingPhone: {

@@ -91,4 +91,5 @@ export const common: typeof english = {
     cancelled: 'Cancelada',
     no_show: 'Não compareceu',
   },
+  showMore: 'Mostrar mais ({{remainingCount}})',
 };

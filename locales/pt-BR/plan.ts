@@ -14,7 +14,7 @@ export const plan: typeof english = {
   activeUntil: 'Ativo até {{date}}',
   usage: {
     properties: 'Imóveis',
-    photos: 'Mais fotos em um imóvel',
+    photos: 'Fotos por imóvel',
     amount: '{{used}} de {{limit}}',
   },
   benefits: {

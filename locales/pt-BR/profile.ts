@@ -3,7 +3,6 @@ import type { profile as english } from '../en/profile';
 export const profile: typeof english = {
   link: {
     title: 'Seu minissite',
-    open: 'Abrir seu minissite',
     shareMessage: 'Confira meus imóveis:',
   },
   missingPhone: {

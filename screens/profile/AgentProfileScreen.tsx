@@ -6,20 +6,29 @@ import { Hero } from '../../components/common/Hero';
 import { MenuCard } from '../../components/common/MenuCard';
 import { MenuRow } from '../../components/common/MenuRow';
 import { Notice } from '../../components/common/Notice';
+import { PublicLinkCard } from '../../components/common/PublicLinkCard';
 import { StatusBarBackdrop } from '../../components/common/StatusBarBackdrop';
 import { SyncRefreshControl } from '../../components/common/SyncRefreshControl';
 import { AgentPhotoEditor } from '../../components/profile/AgentPhotoEditor';
 import { AgentSummary } from '../../components/profile/AgentSummary';
-import { MiniSiteLinkCard } from '../../components/profile/MiniSiteLinkCard';
 import { UnsyncedChangesNotice } from '../../components/sync/UnsyncedChangesNotice';
 import { usePlan } from '../../hooks/usePlan';
+import { usePublicUrls } from '../../hooks/usePublicUrls';
 import { useAgent } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
 import type { TabScreenProps } from '../../navigation/routes';
+import { showFailureToast } from '../../services/toast';
 
 export function AgentProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactElement {
   const { t } = useTranslation(['profile', 'plan', 'settings']);
   const agent = useAgent();
   const { tier } = usePlan();
+  const { profileUrl } = usePublicUrls();
+  const { sharing } = useServices();
+
+  function shareProfile(): void {
+    sharing.shareLink({ url: profileUrl, message: t('link.shareMessage') }).catch(showFailureToast);
+  }
 
   return (
     <View className="flex-1 bg-background">
@@ -41,7 +50,7 @@ export function AgentProfileScreen({ navigation }: TabScreenProps<'Profile'>): R
               }}
             />
           )}
-          <MiniSiteLinkCard />
+          <PublicLinkCard title={t('link.title')} url={profileUrl} onShare={shareProfile} />
           <MenuCard>
             <MenuRow
               icon="person-outline"
