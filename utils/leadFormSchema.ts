@@ -12,7 +12,14 @@ export const MAX_NOTES_LENGTH = 5000;
 const MAX_NEIGHBOURHOOD_COUNT = 50;
 const MAX_NEIGHBOURHOOD_LENGTH = 120;
 
-export const LEAD_STATUSES = ['new', 'contacted', 'visiting', 'negotiating', 'won', 'lost'] as const;
+export const LEAD_STATUSES = [
+  'new',
+  'contacted',
+  'visiting',
+  'negotiating',
+  'won',
+  'lost',
+] as const;
 export const LEAD_INTERESTS = ['buy', 'rent', 'both'] as const;
 
 export type BudgetName = 'purchaseBudget' | 'rentBudget';

@@ -18,7 +18,7 @@ export function ExpandableList<Item>({
   items,
   renderItem,
 }: ExpandableListProps<Item>): ReactElement {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation();
   const [visibleCount, setVisibleCount] = useState(INITIAL_ITEM_COUNT);
   const remainingCount = items.length - visibleCount;
 

@@ -16,7 +16,7 @@ export function LeadNotesSection({ lead }: { lead: Lead }): ReactElement {
   const editButton = (
     <RoundIconButton
       variant="tinted"
-      icon="pencil-outline"
+      icon="create-outline"
       label={t('details.editNotes')}
       onPress={() => navigation.navigate('LeadForm', { leadId: lead.id, initialFocus: 'notes' })}
     />

@@ -1,7 +1,10 @@
+import compact from 'lodash/compact';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFormatLocale } from '../../hooks/useFormatLocale';
 import { useRecords } from '../../hooks/useRecords';
+import { formatMoney } from '../../utils/numberFormat';
 import { searchProperties } from '../../utils/propertySearch';
 import { sortNewestFirst } from '../../utils/recordOrder';
 import type { Property } from '../../utils/records';
@@ -10,9 +13,17 @@ import { PropertyThumbnail } from '../properties/PropertyThumbnail';
 
 /** The whole portfolio, newest first, for a PickerField or a picker sheet. */
 export function usePropertyPickerSource(): PickerSource<Property> {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation(['leads', 'portfolio']);
+  const locale = useFormatLocale();
   const properties = useRecords('property');
   const items = useMemo(() => sortNewestFirst(properties), [properties]);
+
+  function formatMainPrice({ transaction, salePrice, rentPrice, currency }: Property): string {
+    if (transaction === 'rent') {
+      return rentPrice ? formatMoney(rentPrice, currency, locale) + t('portfolio:perMonth') : '';
+    }
+    return salePrice ? formatMoney(salePrice, currency, locale) : '';
+  }
 
   return {
     items,
@@ -21,7 +32,7 @@ export function usePropertyPickerSource(): PickerSource<Property> {
     getOption: (property) => ({
       key: property.id,
       label: property.title,
-      description: property.address.neighbourhood,
+      description: compact([formatMainPrice(property), property.address.neighbourhood]).join(' · '),
       leading: <PropertyThumbnail property={property} size={56} />,
     }),
   };

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useMatchingProperties } from '../../hooks/useMatchingProperties';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { usePropertiesByIds } from '../../hooks/usePropertiesByIds';
@@ -13,6 +14,7 @@ import type { Lead } from '../../utils/records';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { BottomBar } from '../common/BottomBar';
+import { DiscardChangesDialog } from '../common/DiscardChangesDialog';
 import { FormError } from '../common/FormError';
 import { Notice } from '../common/Notice';
 import { StackScreen } from '../common/StackScreen';
@@ -34,11 +36,13 @@ export function ShortlistForm({ lead }: { lead: Lead }): ReactElement {
   const selectedIds = usePropertiesByIds(editedIds ?? preselectedIds)
     .filter((property) => property.status === 'active')
     .map((property) => property.id);
+  const discardGuard = useDiscardGuard(editedIds !== null);
 
   const sendAction = useOnlineAction(async () => {
     const shortlist = await createShortlist(selectedIds);
     // The agent can leave during a slow request; the lead's detail then offers Resend.
     if (!navigation.isFocused()) return;
+    discardGuard.allowLeaving();
     navigation.goBack();
     await shareShortlist(shortlist);
   });
@@ -71,6 +75,7 @@ export function ShortlistForm({ lead }: { lead: Lead }): ReactElement {
           />
         </View>
       </BottomBar>
+      <DiscardChangesDialog discardGuard={discardGuard} />
     </StackScreen>
   );
 }

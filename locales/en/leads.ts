@@ -1,7 +1,6 @@
 export const leads = {
   addLead: 'Add lead',
   importLeads: 'Import leads',
-  showMore: 'Show more ({{remainingCount}})',
   unreadEnquiries_one: '{{count}} new enquiry',
   unreadEnquiries_other: '{{count}} new enquiries',
   list: {
@@ -61,7 +60,7 @@ export const leads = {
   enquiries: {
     title: 'Enquiries',
     unread: 'New enquiry',
-    aboutProperty: 'About {{title}}',
+    aboutProperty: 'About “{{title}}”',
     fromProfile: 'From your mini-site',
     noMessage: 'Left contact details without a message.',
   },

@@ -1,7 +1,6 @@
 export const shortlists = {
   title: 'Shortlists',
   create: 'Send shortlist',
-  empty: 'Send a few properties in one link. The answers appear here.',
   propertyCount_one: '{{count}} property',
   propertyCount_other: '{{count}} properties',
   answers: {

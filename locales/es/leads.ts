@@ -3,7 +3,6 @@ import type { leads as english } from '../en/leads';
 export const leads: typeof english = {
   addLead: 'Agregar cliente',
   importLeads: 'Importar clientes',
-  showMore: 'Mostrar más ({{remainingCount}})',
   unreadEnquiries_one: '{{count}} consulta nueva',
   unreadEnquiries_other: '{{count}} consultas nuevas',
   list: {
@@ -67,7 +66,7 @@ export const leads: typeof english = {
   enquiries: {
     title: 'Consultas',
     unread: 'Consulta nueva',
-    aboutProperty: 'Sobre {{title}}',
+    aboutProperty: 'Sobre “{{title}}”',
     fromProfile: 'Desde tu minisitio',
     noMessage: 'Dejó sus datos sin escribir un mensaje.',
   },

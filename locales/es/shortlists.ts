@@ -3,7 +3,6 @@ import type { shortlists as english } from '../en/shortlists';
 export const shortlists: typeof english = {
   title: 'Selecciones',
   create: 'Enviar selección',
-  empty: 'Envía varias propiedades en un solo enlace. Las respuestas aparecen aquí.',
   propertyCount_one: '{{count}} propiedad',
   propertyCount_other: '{{count}} propiedades',
   answers: {

@@ -3,7 +3,6 @@ import type { leads as english } from '../en/leads';
 export const leads: typeof english = {
   addLead: 'Adicionar cliente',
   importLeads: 'Importar clientes',
-  showMore: 'Mostrar mais ({{remainingCount}})',
   unreadEnquiries_one: '{{count}} mensagem nova',
   unreadEnquiries_other: '{{count}} mensagens novas',
   list: {
@@ -63,7 +62,7 @@ export const leads: typeof english = {
   enquiries: {
     title: 'Mensagens',
     unread: 'Mensagem nova',
-    aboutProperty: 'Sobre {{title}}',
+    aboutProperty: 'Sobre “{{title}}”',
     fromProfile: 'Pelo seu minissite',
     noMessage: 'Deixou o contato sem escrever uma mensagem.',
   },

@@ -3,7 +3,6 @@ import type { shortlists as english } from '../en/shortlists';
 export const shortlists: typeof english = {
   title: 'Seleções',
   create: 'Enviar seleção',
-  empty: 'Envie alguns imóveis em um só link. As respostas aparecem aqui.',
   propertyCount_one: '{{count}} imóvel',
   propertyCount_other: '{{count}} imóveis',
   answers: {

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '../../components/common/Card';
 import { DeleteRecordButton } from '../../components/common/DeleteRecordButton';
 import { RoundIconButton } from '../../components/common/RoundIconButton';
 import { ScrollScreen } from '../../components/common/ScrollScreen';
@@ -10,17 +9,15 @@ import { ContactButtons } from '../../components/leadDetails/ContactButtons';
 import { ContactDetails } from '../../components/leadDetails/ContactDetails';
 import { DueFollowUpRow } from '../../components/leadDetails/DueFollowUpRow';
 import { EnquiriesSection } from '../../components/leadDetails/EnquiriesSection';
-import { FollowUpField } from '../../components/leads/FollowUpField';
 import { LeadFooterActions } from '../../components/leadDetails/LeadFooterActions';
 import { LeadHeader } from '../../components/leadDetails/LeadHeader';
 import { LeadNotesSection } from '../../components/leadDetails/LeadNotesSection';
-import { LeadStatusField } from '../../components/leads/LeadStatusField';
+import { LeadProgressSection } from '../../components/leadDetails/LeadProgressSection';
 import { LeadVisitsSection } from '../../components/leadDetails/LeadVisitsSection';
 import { LinkedPropertiesSection } from '../../components/leadDetails/LinkedPropertiesSection';
 import { MatchingPropertiesSection } from '../../components/leadDetails/MatchingPropertiesSection';
 import { MissingLeadView } from '../../components/leads/MissingLeadView';
 import { ShortlistsSection } from '../../components/shortlists/ShortlistsSection';
-import { useLeadUpdate } from '../../hooks/useLeadUpdate';
 import { useRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -28,7 +25,6 @@ export function LeadDetailsScreen({ navigation, route }: ScreenProps<'LeadDetail
   const { t } = useTranslation('leads');
   const { leadId } = route.params;
   const lead = useRecord('lead', leadId);
-  const updateLead = useLeadUpdate(leadId);
 
   if (!lead) return <MissingLeadView />;
 
@@ -43,28 +39,26 @@ export function LeadDetailsScreen({ navigation, route }: ScreenProps<'LeadDetail
 
   return (
     <ScrollScreen
+      // A reminder can replace leadId in place; an open dialog must not pass to the other lead.
+      key={leadId}
       title={t('details.title')}
       headerAction={editButton}
       footer={<LeadFooterActions lead={lead} />}>
       <View className="gap-4">
         <LeadHeader lead={lead} />
-        <ContactButtons phone={lead.phone} email={lead.email} />
-        <Card className="gap-3">
+        <View className="gap-2">
           <ContactDetails phone={lead.phone} email={lead.email} />
-        </Card>
+        </View>
+        <ContactButtons phone={lead.phone} email={lead.email} />
         <DueFollowUpRow lead={lead} />
       </View>
       <EnquiriesSection lead={lead} />
-      <LeadStatusField value={lead.status} onChange={(status) => updateLead({ status })} />
-      <FollowUpField
-        value={lead.followUpOn}
-        onChange={(followUpOn) => updateLead({ followUpOn })}
-      />
+      <LeadProgressSection lead={lead} />
       <LeadNotesSection lead={lead} />
+      <ShortlistsSection lead={lead} />
       <LeadVisitsSection lead={lead} />
       <LinkedPropertiesSection lead={lead} />
       <MatchingPropertiesSection lead={lead} />
-      <ShortlistsSection lead={lead} />
       <DeleteRecordButton
         recordType="lead"
         recordId={leadId}

@@ -39,7 +39,7 @@ it('shows the message and its property in the detail of the lead', async () => {
   await openLead('Márcia');
 
   expect(await screen.findByText('Is it available?')).toBeOnTheScreen();
-  expect(screen.getByText('About Garden flat')).toBeOnTheScreen();
+  expect(screen.getByText('About “Garden flat”')).toBeOnTheScreen();
 });
 
 it('shows a submitted e-mail that the existing lead does not have', async () => {

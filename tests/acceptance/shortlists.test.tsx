@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createOfflineError } from '../../services/api/apiError';
-import { DoorfolioApi } from '../../services/api/generated';
+import * as syncRequests from '../../services/api/syncRequests';
 import { buildLead, buildProperty, buildShortlist } from '../support/builders';
 import { pressButton, pressDialogButton } from '../support/interactions';
 import {
@@ -87,11 +87,12 @@ describe('Shortlist form', () => {
 
   it('creates one shortlist when a failed request is retried', async () => {
     const { app } = await renderShortlistForm();
-    jest
-      .spyOn(DoorfolioApi.prototype, 'createShortlist')
-      .mockRejectedValueOnce(createOfflineError());
+    const sendSpy = jest
+      .spyOn(syncRequests, 'sendOperation')
+      .mockRejectedValue(createOfflineError());
     await pressButton('Send by WhatsApp');
     await screen.findByText(/Connect to the internet and try again/);
+    sendSpy.mockRestore();
 
     await pressButton('Send by WhatsApp');
 

@@ -18,7 +18,7 @@ async function openShortlistForm(context: ScenarioContext): Promise<void> {
 export const scenarios: Scenario[] = [
   { name: 'leads-list', run: ({ openTab }) => openTab('Leads') },
   { name: 'leads-empty', account: 'empty', run: ({ openTab }) => openTab('Leads') },
-  { name: 'leads-details', height: 2600, run: (context) => openLead(context, /Daniel Okafor/) },
+  { name: 'leads-details', height: 3300, run: (context) => openLead(context, /Daniel Okafor/) },
   { name: 'leads-enquiry', height: 2000, run: (context) => openLead(context, /Priya Raman/) },
   { name: 'leads-overdue', run: (context) => openLead(context, /Tom Lindqvist/) },
   {
