@@ -10,6 +10,7 @@ import { Icon, type IconName } from '../components/common/Icon';
 import { FONT_FAMILIES } from '../constants/theme';
 import { useColorTokens } from '../hooks/useColorTokens';
 import { usePropertyFormRestoration } from '../hooks/usePropertyFormSnapshot';
+import { useReminders } from '../hooks/useReminders';
 import { useUnreadEnquiryCount } from '../hooks/useUnreadEnquiries';
 import { VisitCalendarScreen } from '../screens/calendar/VisitCalendarScreen';
 import { LeadListScreen } from '../screens/leads/LeadListScreen';
@@ -35,6 +36,7 @@ export function TabNavigator(): ReactElement {
   const colors = useColorTokens();
   const insets = useSafeAreaInsets();
   usePropertyFormRestoration();
+  useReminders();
   const leadsBadgeOptions = useLeadsBadgeOptions();
 
   const screenOptions: BottomTabNavigationOptions = {

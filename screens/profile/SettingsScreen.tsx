@@ -9,6 +9,7 @@ import { MenuRow } from '../../components/common/MenuRow';
 import { ScrollScreen } from '../../components/common/ScrollScreen';
 import { Section } from '../../components/common/Section';
 import { DeleteAccountDialog } from '../../components/profile/DeleteAccountDialog';
+import { ReminderSettingsSection } from '../../components/reminders/ReminderSettingsSection';
 import { useAgent } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useUnsyncedCount } from '../../hooks/useSync';
@@ -23,6 +24,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
 
   return (
     <ScrollScreen title={t('title')}>
+      <ReminderSettingsSection />
       <Section title={t('data.title')}>
         <MenuCard>
           <MenuRow
