@@ -16,7 +16,8 @@ interface ReminderSettings {
 export function useReminderSettings(): ReminderSettings {
   const { notifications, appActivity, crashReporter } = useServices();
   const [isDisabled = false, saveIsDisabled] = useStoredValue<boolean>(REMINDERS_DISABLED_KEY);
-  const [wasRequested = false, saveWasRequested] = useStoredValue<boolean>(PERMISSION_REQUESTED_KEY);
+  const [wasRequested = false, saveWasRequested] =
+    useStoredValue<boolean>(PERMISSION_REQUESTED_KEY);
   const [permission, setPermission] = useState<NotificationPermission | null>(null);
 
   useEffect(() => {

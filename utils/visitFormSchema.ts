@@ -16,8 +16,10 @@ const DURATION_RANGE = { min: 15, max: 480 };
 const DEFAULT_DURATION_MIN = 60;
 const DEFAULT_START_HOUR = 9;
 
-export interface VisitFormValues
-  extends Pick<Visit, 'propertyId' | 'leadId' | 'startAt' | 'status' | 'notes'> {
+export interface VisitFormValues extends Pick<
+  Visit,
+  'propertyId' | 'leadId' | 'startAt' | 'status' | 'notes'
+> {
   duration: string;
 }
 

@@ -13,8 +13,10 @@ import { Notice } from '../common/Notice';
 
 const MAX_LISTED_VISITS = 3;
 
-interface OverlapNoticeProps
-  extends Pick<Visit, 'propertyId' | 'startAt' | 'durationMin' | 'status'> {
+interface OverlapNoticeProps extends Pick<
+  Visit,
+  'propertyId' | 'startAt' | 'durationMin' | 'status'
+> {
   visitId: string | undefined;
 }
 

@@ -17,7 +17,10 @@ export function VisitDetailsSection({ control }: { control: VisitFormControl }):
     <Section title={t('form.detailsSection')}>
       <ChipSelectField
         label={t('form.status')}
-        options={VISIT_STATUSES.map((value) => ({ value, label: t(`common:visitStatus.${value}`) }))}
+        options={VISIT_STATUSES.map((value) => ({
+          value,
+          label: t(`common:visitStatus.${value}`),
+        }))}
         value={statusField.value}
         onChange={statusField.onChange}
       />

@@ -45,7 +45,8 @@ export const calendar: typeof english = {
     sameProperty: 'Mesmo imóvel',
     moreOverlaps: 'e mais {{hiddenCount}}',
     saved: 'Visita salva',
-    deletedMeanwhile: 'Esta visita foi excluída em outro aparelho. Se você salvar, ela será criada de novo.',
+    deletedMeanwhile:
+      'Esta visita foi excluída em outro aparelho. Se você salvar, ela será criada de novo.',
     missingTitle: 'Visita não encontrada',
     missingMessage: 'Ela pode ter sido excluída em outro aparelho.',
   },
