@@ -17,6 +17,8 @@ import { SectionPlaceholder } from '../leads/SectionPlaceholder';
 import { AgendaList } from './AgendaList';
 import { MonthGrid, type DaySelectionProps } from './MonthGrid';
 
+const EMPTY_AGENDA: DayAgenda = { visits: [], followUps: [] };
+
 interface MonthViewProps extends DaySelectionProps {
   visits: readonly Visit[];
 }
@@ -30,7 +32,7 @@ export function MonthView({ visits, ...selectionProps }: MonthViewProps): ReactE
     () => buildMonthAgenda({ visits, leads }, monthStart, today),
     [visits, leads, monthStart, today]
   );
-  const dayAgenda = monthAgenda[selectedDay];
+  const dayAgenda = monthAgenda[selectedDay] ?? EMPTY_AGENDA;
   const records = useMemo(() => [...dayAgenda.visits, ...dayAgenda.followUps], [dayAgenda]);
 
   return (
