@@ -2,7 +2,19 @@ import compact from 'lodash/compact';
 
 import type { Address } from './records';
 
-const NUMBER_FIRST_COUNTRY_CODES = ['AU', 'CA', 'FR', 'GB', 'IE', 'IN', 'NZ', 'US', 'ZA'];
+const NUMBER_FIRST_COUNTRY_CODES = [
+  'AU',
+  'CA',
+  'FR',
+  'GB',
+  'IE',
+  'IN',
+  'NZ',
+  'PH',
+  'SG',
+  'US',
+  'ZA',
+];
 
 export function formatLocation({ neighbourhood, city }: Address): string {
   return compact([neighbourhood, city]).join(', ');
