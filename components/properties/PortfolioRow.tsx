@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { usePropertyAccessibilityLabel } from '../../hooks/usePropertyAccessibilityLabel';
 import type { SetPropertyActive } from '../../hooks/usePropertyActivation';
 import type { Property } from '../../utils/records';
 import { AppText } from '../common/AppText';
@@ -23,10 +24,12 @@ export const PortfolioRow = memo(function PortfolioRow({
 }: PortfolioRowProps): ReactElement {
   const { t } = useTranslation('portfolio');
   const navigation = useNavigation();
+  const accessibilityLabel = usePropertyAccessibilityLabel(property);
   return (
     <View className="mx-6 mb-3 rounded-2xl border border-border bg-card">
       <Pressable
         role="button"
+        aria-label={accessibilityLabel}
         onPress={() => navigation.navigate('PropertyDetails', { propertyId: property.id })}
         className="flex-row gap-3 p-3 active:opacity-70">
         <PropertyThumbnail property={property} size={88} />

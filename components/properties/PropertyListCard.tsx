@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { SHADOWS } from '../../constants/theme';
+import { usePropertyAccessibilityLabel } from '../../hooks/usePropertyAccessibilityLabel';
 import { formatLocation } from '../../utils/addressFormat';
 import type { Property } from '../../utils/records';
 import { AppText } from '../common/AppText';
@@ -26,12 +27,14 @@ export const PropertyListCard = memo(function PropertyListCard({
 }: PropertyListCardProps): ReactElement {
   const { t } = useTranslation('portfolio');
   const navigation = useNavigation();
+  const accessibilityLabel = usePropertyAccessibilityLabel(property);
 
   // Share is a sibling of the card, because screen readers cannot reach a button inside a button.
   return (
     <View className="mx-6 mb-4">
       <Pressable
         role="button"
+        aria-label={accessibilityLabel}
         onPress={() => navigation.navigate('PropertyDetails', { propertyId: property.id })}
         style={SHADOWS.card}
         className="overflow-hidden rounded-3xl bg-card active:opacity-80">

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatLocale } from '../../hooks/useFormatLocale';
-import { formatMoney } from '../../utils/numberFormat';
+import { formatPropertyPrices } from '../../utils/propertyPrices';
 import type { Property } from '../../utils/records';
 import { AppText } from '../common/AppText';
 
@@ -21,10 +21,9 @@ export function PropertyPrices({ property, size }: PropertyPricesProps): ReactEl
   const { t } = useTranslation('portfolio');
   const locale = useFormatLocale();
   const variants = SIZES[size];
-  const salePrice = property.transaction === 'rent' ? null : property.salePrice;
-  const rentPrice = property.transaction === 'sale' ? null : property.rentPrice;
+  const { saleText, rentText } = formatPropertyPrices(property, locale);
 
-  if (salePrice === null && rentPrice === null) {
+  if (saleText === null && rentText === null) {
     return (
       <AppText variant={variants.secondary} color="muted">
         {t('noPrice')}
@@ -33,17 +32,17 @@ export function PropertyPrices({ property, size }: PropertyPricesProps): ReactEl
   }
   return (
     <View className="flex-row flex-wrap items-baseline gap-x-3">
-      {salePrice !== null && (
+      {saleText !== null && (
         <AppText variant={variants.main} weight="bold" color="primary">
-          {formatMoney(salePrice, property.currency, locale)}
+          {saleText}
         </AppText>
       )}
-      {rentPrice !== null && (
+      {rentText !== null && (
         <AppText
-          variant={salePrice === null ? variants.main : variants.secondary}
+          variant={saleText === null ? variants.main : variants.secondary}
           weight="bold"
           color="primary">
-          {formatMoney(rentPrice, property.currency, locale)}
+          {rentText}
           <AppText variant={variants.period} color="muted">
             {t('perMonth')}
           </AppText>
