@@ -37,7 +37,7 @@ HEADER_PATTERNS = {
     LeadImportField.AREA_CODE: r"area code|ddd|codigo area|lada",
     LeadImportField.EMAIL: r"(?:e ?)?mails?|correo|correio",
     LeadImportField.INTEREST: r"interest|interesse|interes",
-    LeadImportField.STATUS: r"status|situacao|estatus|etapa|stage|estado del cliente",
+    LeadImportField.STATUS: r"status|situacao|situacion|estatus|etapa|stage|estado del cliente",
     LeadImportField.NOTES: (
         r"notes?|comments?|message|notas?|obs|observac(?:ao|oes|ion|iones)|anotacoes"
         r"|comentarios?|mensagem|mensaje"
