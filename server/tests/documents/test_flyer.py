@@ -104,11 +104,11 @@ def test_flyer_shows_the_street_if_the_agent_allows_it(agent_client):
     assert "Rua Alagoas, 1314" in download_flyer(agent_client, property_).text
 
 
-def test_flyer_formats_numbers_for_the_locale_of_the_agent(agent_client):
+def test_flyer_follows_the_language_and_region_of_the_agent(agent_client):
     patch_record(agent_client, "/agent", {"locale": "pt-BR"})
-    property_ = create_active_property(agent_client, salePrice=450_000)
+    property_ = create_active_property(agent_client, transaction="rent", rentPrice=2500)
 
-    assert "R$ 450.000" in download_flyer(agent_client, property_).text
+    assert "R$ 2.500/mês" in download_flyer(agent_client, property_).text
 
 
 def test_longest_texts_fit_one_a4_page(agent_client):

@@ -11,6 +11,7 @@ from tests.support.records import (
     create_enquiry,
     create_lead,
     create_visit,
+    patch_record,
     post_record,
 )
 
@@ -104,6 +105,12 @@ def test_report_has_no_name_notes_or_message_of_a_lead(agent_client, database, p
     )
 
     assert "Private" not in read_report_text(agent_client, property_id)
+
+
+def test_report_is_in_the_language_of_the_agent(agent_client, property_id):
+    patch_record(agent_client, "/agent", {"locale": "es"})
+
+    assert "propietario" in read_report_text(agent_client, property_id)
 
 
 def test_draft_with_only_a_title_has_a_report(agent_client):

@@ -1,7 +1,13 @@
 import pytest
 
 from tests.support.exports import download_export, read_sheet_rows
-from tests.support.records import create_draft_property, create_lead, create_visit, delete_record
+from tests.support.records import (
+    create_draft_property,
+    create_lead,
+    create_visit,
+    delete_record,
+    patch_record,
+)
 
 
 def export_single_row(client, sheet_name):
@@ -65,7 +71,27 @@ def test_lead_lists_the_titles_of_its_properties(agent_client):
     assert export_single_row(agent_client, "leads")["Properties of interest"].value == "Loft; Villa"
 
 
-def test_exported_leads_can_be_imported_again(agent_client, other_agent_client):
+@pytest.mark.parametrize("locale", ["pt-BR", "es"])
+@pytest.mark.parametrize("sheet_name", ["properties", "leads", "visits"])
+def test_translated_headers_keep_every_column(agent_client, sheet_name, locale):
+    create_visit(agent_client, leadId=create_lead(agent_client)["id"])
+    expected_column_count = len(export_single_row(agent_client, sheet_name))
+
+    patch_record(agent_client, "/agent", {"locale": locale})
+
+    assert len(export_single_row(agent_client, sheet_name)) == expected_column_count
+
+
+def test_spreadsheet_is_in_the_language_of_the_agent(agent_client):
+    patch_record(agent_client, "/agent", {"locale": "pt-BR"})
+    create_draft_property(agent_client, propertyType="house")
+
+    assert export_single_row(agent_client, "properties")["Tipo"].value == "Casa"
+
+
+@pytest.mark.parametrize("locale", ["en", "pt-BR", "es"])
+def test_exported_leads_can_be_imported_again(agent_client, other_agent_client, locale):
+    patch_record(agent_client, "/agent", {"locale": locale})
     fields = {"name": "João", "phone": "+5531988887777", "interest": "both", "status": "won"}
     create_lead(agent_client, **fields)
     content = download_export(agent_client).read("leads.xlsx")
