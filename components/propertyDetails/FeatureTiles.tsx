@@ -37,13 +37,13 @@ function FeatureTile({ icon, label, value }: FeatureTileProps): ReactElement {
     <View
       accessible
       aria-label={`${label}: ${value}`}
-      className="min-w-[45%] grow flex-row items-center gap-3 rounded-2xl border border-border bg-surface p-3">
+      className="grow basis-2/5 flex-row items-center gap-3 rounded-2xl border border-border bg-surface p-3">
       <Icon name={icon} size={24} color="primary" />
-      <View>
+      <View className="flex-1">
         <AppText variant="label" weight="bold">
           {value}
         </AppText>
-        <AppText variant="caption" color="muted">
+        <AppText variant="caption" color="muted" numberOfLines={1} adjustsFontSizeToFit>
           {label}
         </AppText>
       </View>
