@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/common/AppText';
@@ -8,7 +9,9 @@ import { ConfirmDialog } from '../../components/common/ConfirmDialog';
 import { EmptyStateView } from '../../components/common/EmptyStateView';
 import { StackScreen } from '../../components/common/StackScreen';
 import { SyncRefreshControl } from '../../components/common/SyncRefreshControl';
+import { PhotoUploadNotice } from '../../components/photos/PhotoUploadNotice';
 import { UnsyncedChangeCard } from '../../components/sync/UnsyncedChangeCard';
+import { useUnsyncedCount } from '../../hooks/useSync';
 import { useUnsyncedChanges } from '../../hooks/useUnsyncedChanges';
 import type { Operation } from '../../utils/operations';
 
@@ -30,22 +33,7 @@ export function UnsyncedChangesScreen(): ReactElement {
             onDiscard={setOperationToDiscard}
           />
         )}
-        ListHeaderComponent={
-          operations.length > 0 ? (
-            <AppText variant="small" color="muted" className="mb-4">
-              {t('list.help')}
-            </AppText>
-          ) : null
-        }
-        ListEmptyComponent={
-          <EmptyStateView
-            icon="cloud-done-outline"
-            tone="success"
-            title={t('list.emptyTitle')}
-            message={t('list.emptyMessage')}
-            className="mt-16"
-          />
-        }
+        ListHeaderComponent={SyncSummary}
         // A retried card moves down the list, and the scroll position must not follow it.
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<SyncRefreshControl />}
@@ -66,5 +54,29 @@ export function UnsyncedChangesScreen(): ReactElement {
         />
       )}
     </StackScreen>
+  );
+}
+
+function SyncSummary(): ReactElement {
+  const { t } = useTranslation('sync');
+  const unsyncedCount = useUnsyncedCount();
+  if (unsyncedCount === 0) {
+    return (
+      <EmptyStateView
+        icon="cloud-done-outline"
+        tone="success"
+        title={t('list.emptyTitle')}
+        message={t('list.emptyMessage')}
+        className="mt-16"
+      />
+    );
+  }
+  return (
+    <View className="mb-4 gap-4">
+      <AppText variant="small" color="muted">
+        {t('list.help')}
+      </AppText>
+      <PhotoUploadNotice />
+    </View>
   );
 }
