@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import './failOnConsoleWarnings';
 import './setupDatePickers';
 
 import { configure } from '@testing-library/react-native';
@@ -23,6 +24,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
   };
 });
+
+// Views have no native handle under Jest, and a sheet warns if its list has none.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 // The preset's placeholder version makes @react-navigation/stack load a deprecated module.
 Object.assign(Platform.constants.reactNativeVersion, ReactNativeVersion);
