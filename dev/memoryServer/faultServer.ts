@@ -1,5 +1,10 @@
 import { EventEmitter, once } from 'node:events';
-import { createServer, type IncomingHttpHeaders, type IncomingMessage } from 'node:http';
+import {
+  createServer,
+  type IncomingHttpHeaders,
+  type IncomingMessage,
+  type ServerResponse,
+} from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 
@@ -49,16 +54,11 @@ export class FaultServer {
   exchanges: Exchange[] = [];
 
   private readonly events = new EventEmitter();
-  private readonly httpServer = createServer(async (message, response) => {
-    const reply = await this.answerRequest(message);
-    if (!reply) {
-      response.destroy();
-    } else if (typeof reply.body === 'string') {
-      response.writeHead(reply.status, { 'Content-Type': 'text/html' }).end(reply.body);
-    } else {
-      response.writeHead(reply.status, { 'Content-Type': 'application/json' });
-      response.end(JSON.stringify(reply.body));
-    }
+  private readonly httpServer = createServer((message, response) => {
+    this.answerRequest(message).then(
+      (reply) => sendReply(response, reply),
+      (error: Error) => response.destroy(error)
+    );
   });
 
   constructor(private readonly handleRequest: (request: ServerRequest) => Reply | Promise<Reply>) {}
@@ -94,5 +94,16 @@ export class FaultServer {
       await switches.delay;
     }
     return switches.isResponseLost ? null : reply;
+  }
+}
+
+function sendReply(response: ServerResponse, reply: Reply | null): void {
+  if (!reply) {
+    response.destroy();
+  } else if (typeof reply.body === 'string') {
+    response.writeHead(reply.status, { 'Content-Type': 'text/html' }).end(reply.body);
+  } else {
+    response.writeHead(reply.status, { 'Content-Type': 'application/json' });
+    response.end(JSON.stringify(reply.body));
   }
 }

@@ -1,7 +1,7 @@
 import type { sync as english } from '../en/sync';
 
 export const sync: typeof english = {
-  offlineBanner: 'Sin conexión – se sincronizará luego',
+  offlineBanner: 'Sin conexión – se enviará luego',
   pending: 'Pendiente de envío',
   refused: 'Sin sincronizar',
   refusedCount_one: '{{count}} cambio sin sincronizar',

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { showToast } from '../../services/toast';
+import { startMemoryServer } from '../support/faultServers';
 import { renderApp } from '../support/renderApp';
 
 const BANNER_TEXT = 'Offline – changes will sync';
@@ -10,6 +11,16 @@ it('keeps the offline banner while a confirmation shows', async () => {
   await app.goOffline();
 
   await act(() => showToast('Lead saved'));
+
+  expect(screen.getByText(BANNER_TEXT)).toBeVisible();
+});
+
+it('shows the offline banner when the network is up but the server gives no answer', async () => {
+  const server = await startMemoryServer();
+  const app = await renderApp({ serverUrl: server.url });
+  server.switches = { isOffline: true };
+
+  await app.sync();
 
   expect(screen.getByText(BANNER_TEXT)).toBeVisible();
 });

@@ -15,7 +15,7 @@ async function removePhoneOffline() {
   await pressButton(/João/);
   await pressButton('Edit lead');
   await fillField('Phone', '');
-  await pressButton('Save lead');
+  await pressButton('Save');
   await screen.findByRole('button', { name: 'Edit lead' });
   await pressButton('Back');
   return { app, api: app.account.api, path: { id: lead.id } };
@@ -43,7 +43,7 @@ it("lists a refused edit with the server's reason", async () => {
   await openRefusedEdit();
 
   expect(await screen.findByText(/^Lead edited/)).toBeOnTheScreen();
-  expect(screen.getByText(/a phone.* or an e-mail/)).toBeOnTheScreen();
+  expect(screen.getByText('Enter a phone number or an e-mail address.')).toBeOnTheScreen();
 });
 
 it('syncs a refused edit once it is corrected through Edit', async () => {
@@ -51,7 +51,7 @@ it('syncs a refused edit once it is corrected through Edit', async () => {
 
   await pressButton('Edit');
   await fillField('E-mail', 'new@example.com');
-  await pressButton('Save lead');
+  await pressButton('Save');
 
   await screen.findByText('Everything is synced');
   expect((await api.getLead({ path })).data).toMatchObject({

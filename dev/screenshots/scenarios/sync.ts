@@ -15,7 +15,7 @@ async function addLead(context: ScenarioContext, name: string, phone: string): P
   await pressButton(t('leads:addLead'));
   await fillField(t('leads:fields.name'), name);
   await fillField(t('leads:fields.phone'), phone);
-  await pressButton(t('leads:form.save'));
+  await pressButton(t('actions.save'));
   await context.page.getByRole('button', { name: t('leads:details.edit') }).waitFor();
 }
 
@@ -28,6 +28,10 @@ async function addRefusedLeads(context: ScenarioContext): Promise<void> {
   await addLead(context, 'João Pedro da Conceição Vasconcelos Figueiredo', '(31) 98888-7777');
   await page.getByText(t('leads:followUp.tomorrow')).last().click();
   await pressButton(t('actions.back'));
+  // A dismissed toast stays mounted, with aria-hidden.
+  await page
+    .locator('[aria-hidden=true]', { hasText: t('leads:form.saved') })
+    .waitFor({ state: 'attached' });
 }
 
 export const scenarios: Scenario[] = [
