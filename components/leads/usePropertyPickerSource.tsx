@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatLocale } from '../../hooks/useFormatLocale';
 import { useRecords } from '../../hooks/useRecords';
-import { formatMoney } from '../../utils/numberFormat';
+import { formatPropertyPrices } from '../../utils/propertyPrices';
 import { searchProperties } from '../../utils/propertySearch';
 import { sortNewestFirst } from '../../utils/recordOrder';
 import type { Property } from '../../utils/records';
@@ -18,11 +18,10 @@ export function usePropertyPickerSource(): PickerSource<Property> {
   const properties = useRecords('property');
   const items = useMemo(() => sortNewestFirst(properties), [properties]);
 
-  function formatMainPrice({ transaction, salePrice, rentPrice, currency }: Property): string {
-    if (transaction === 'rent') {
-      return rentPrice ? formatMoney(rentPrice, currency, locale) + t('portfolio:perMonth') : '';
-    }
-    return salePrice ? formatMoney(salePrice, currency, locale) : '';
+  function formatDescription(property: Property): string {
+    const { saleText, rentText } = formatPropertyPrices(property, locale);
+    const monthlyRentText = rentText && `${rentText}${t('portfolio:perMonth')}`;
+    return compact([saleText, monthlyRentText, property.address.neighbourhood]).join(' · ');
   }
 
   return {
@@ -32,7 +31,7 @@ export function usePropertyPickerSource(): PickerSource<Property> {
     getOption: (property) => ({
       key: property.id,
       label: property.title,
-      description: compact([formatMainPrice(property), property.address.neighbourhood]).join(' · '),
+      description: formatDescription(property),
       leading: <PropertyThumbnail property={property} size={56} />,
     }),
   };

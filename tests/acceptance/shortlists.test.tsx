@@ -9,13 +9,9 @@ import {
   receiveShortlistAnswer,
   renderLeadDetails,
   toggleCheckbox,
+  waitForWhatsAppUrl,
 } from '../support/leadScreens';
 import { serverHttp } from '../support/testServer';
-
-async function waitForWhatsAppUrl(app) {
-  await waitFor(() => expect(app.services.linking.openedUrls).toHaveLength(1));
-  return decodeURIComponent(app.services.linking.openedUrls[0]);
-}
 
 describe('Shortlist form', () => {
   async function renderShortlistForm(leadFields = {}) {

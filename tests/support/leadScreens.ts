@@ -60,3 +60,9 @@ export async function fetchShortlists(app) {
   const { data } = await app.account.api.listShortlists();
   return data.items;
 }
+
+/** Returns the only URL that the app has opened, decoded. */
+export async function waitForWhatsAppUrl(app) {
+  await waitFor(() => expect(app.services.linking.openedUrls).toHaveLength(1));
+  return decodeURIComponent(app.services.linking.openedUrls[0]);
+}
