@@ -25,8 +25,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// Views have no native handle under Jest, and a sheet warns if its list has none.
-jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+// Views have no native handle under Jest, and sheets and Reanimated warn about that.
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual('react-native/Libraries/ReactNative/RendererImplementation'),
+  findNodeHandle: () => 1,
+}));
 
 // The preset's placeholder version makes @react-navigation/stack load a deprecated module.
 Object.assign(Platform.constants.reactNativeVersion, ReactNativeVersion);
