@@ -4,7 +4,7 @@ from doorfolio.mail import build_message
 from doorfolio.public_pages.routes.enquiries import ENQUIRY_RATE_LIMIT
 from tests.support.accounts import EMAIL
 from tests.support.pages import PROFILE_PATH, exhaust_rate_limit, fetch_page, get_texts, parse_page
-from tests.support.records import create_active_property, create_inactive_property
+from tests.support.records import create_active_property, create_inactive_property, patch_record
 
 VALID_FORM = {
     "name": "Márcia Araújo",
@@ -77,6 +77,15 @@ def test_enquiry_is_mailed_to_the_agent(client, agent_client, sent_mail):
     assert mail.subject == "New enquiry from Márcia Araújo"
     expected_lines = {"Property: Loft", "Phone: +55 21 97777-6666", "Can I visit on Saturday?"}
     assert expected_lines <= set(mail.body.splitlines())
+
+
+def test_mail_is_in_the_agents_language(client, agent_client, sent_mail):
+    patch_record(agent_client, "/agent", {"locale": "pt-BR"})
+    client.headers["Accept-Language"] = "es"
+
+    post_enquiry(client)
+
+    assert sent_mail[0].subject == "Nova mensagem de Márcia Araújo"
 
 
 def test_line_break_in_the_name_adds_no_mail_header(client, agent_client, sent_mail, settings):

@@ -65,7 +65,7 @@ def test_page_follows_the_agents_language_and_region(client, agent_client):
     page = fetch_page(client, property_["publicUrl"])
 
     assert page.html["lang"] == "pt-BR"
-    assert get_texts(page, ".price") == ["R$ 450.000"]
+    assert get_texts(page, ".price-panel p") == ["Preço de venda", "R$ 450.000"]
 
 
 def test_gallery_follows_the_photo_order(client, agent_client):

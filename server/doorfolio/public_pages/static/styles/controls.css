@@ -87,6 +87,8 @@
   padding: 0.25rem 0.75rem;
   border-radius: 1rem;
   background: var(--accent);
+  /* Outlines an accent that matches the page background. */
+  box-shadow: inset 0 0 0 1px rgb(128 128 128 / 22%);
   color: var(--on-accent);
   font-size: 0.8125rem;
   font-weight: 700;
@@ -94,6 +96,7 @@
 
 .badge-tinted {
   background: var(--tint);
+  box-shadow: none;
   color: var(--primary-text);
 }
 
@@ -130,11 +133,15 @@
   margin-inline: auto;
   padding-block: clamp(2rem, 6vw, 4rem);
   text-align: center;
+  text-wrap: balance;
+}
+
+.container:only-child > .notice:only-child {
+  margin-top: 18vh;
 }
 
 .notice h1 {
   font-size: clamp(1.625rem, 5vw, 2rem);
-  text-wrap: balance;
 }
 
 .notice .button {

@@ -55,16 +55,17 @@
   box-shadow: 0 0 0 1px var(--error);
 }
 
-.field-error,
-.form-error {
+.field-error {
   color: var(--error);
   font-size: 0.9375rem;
   font-weight: 600;
 }
 
 .form-error {
-  padding: 0.75rem 0.875rem;
-  border: 1px solid;
+  padding: 0.625rem 0.875rem;
   border-radius: 0.75rem;
-  background: var(--background);
+  outline: none;
+  background: var(--error);
+  color: var(--background);
+  font-weight: 700;
 }

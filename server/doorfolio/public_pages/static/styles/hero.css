@@ -35,6 +35,7 @@
   margin-top: 0.375rem;
   font-size: 0.9375rem;
   font-weight: 700;
+  text-wrap: balance;
 }
 
 .hero :is(.button, .icon-button) {
@@ -54,7 +55,9 @@
 }
 
 .hero .button {
-  padding-inline: 0.875rem;
+  flex-grow: 1;
+  gap: 0.375rem;
+  padding-inline: 0.375rem;
 }
 
 .arches {

@@ -22,7 +22,7 @@
 .price-panel {
   display: flex;
   flex-wrap: wrap;
-  gap: 0.5rem 3rem;
+  gap: 0.5rem clamp(1.25rem, 4vw, 3rem);
   margin-top: 0.5rem;
   padding: 1rem 1.25rem;
   border-radius: 1rem;
