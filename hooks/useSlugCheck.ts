@@ -16,8 +16,9 @@ export function useSlugCheck(slug: string): SlugCheckStatus | null {
   const debouncedSlug = useDebouncedValue(slug, DEBOUNCE_DELAY_MS);
   const [result, setResult] = useState<{ slug: string; status: SlugCheckStatus } | null>(null);
 
+  // isOnline is a dependency so that a failed check runs again on reconnect.
   useEffect(() => {
-    if (!isOnline || !isValidSlug(debouncedSlug)) return;
+    if (!isValidSlug(debouncedSlug)) return;
     let isLatestRequest = true;
 
     function storeStatus(status: SlugCheckStatus): void {
