@@ -4,6 +4,7 @@ The cases come from the route table, so a new route is checked without being lis
 """
 
 import re
+from collections import defaultdict
 from io import BytesIO
 from uuid import uuid4
 from zipfile import ZipFile
@@ -12,7 +13,7 @@ import pytest
 
 from tests.support import records
 from tests.support.photos import build_photo_files
-from tests.support.route_table import list_routes
+from tests.support.route_table import list_routes, select_path_parameters
 
 PUBLIC_ROUTES = {
     "GET /health",
@@ -26,7 +27,6 @@ PUBLIC_ROUTES = {
     "POST /auth/signup",
     "POST /stats/events",
 }
-RECORD_SEGMENT_PATTERN = re.compile(r"(?P<collection>[\w-]+)/\{\w*id\}")
 REFERENCE_FIELD_PATTERN = re.compile(r"(?P<record_type>property|lead)Ids?")
 COLLECTIONS_BY_RECORD_TYPE = {"property": "properties", "lead": "leads"}
 
@@ -45,27 +45,14 @@ REFERENCE_CASES = [
 ]
 
 
-def create_records(client, database):
-    """Create one record of each type, and return their ids by collection name."""
-    property_ = records.create_active_property(client, photo_count=2)
-    return {
-        "properties": property_["id"],
-        "photos": property_["photos"][0]["id"],
-        "leads": records.create_lead(client)["id"],
-        "visits": records.create_visit(client, propertyId=property_["id"])["id"],
-        "enquiries": records.create_enquiry(client, database)["id"],
-        "shortlists": records.create_shortlist(client, propertyIds=[property_["id"]])["id"],
-    }
-
-
 @pytest.fixture
 def own_ids(agent_client, database):
-    return create_records(agent_client, database)
+    return records.create_record_of_each_type(agent_client, database)
 
 
 @pytest.fixture
 def other_ids(other_agent_client, database):
-    return create_records(other_agent_client, database)
+    return records.create_record_of_each_type(other_agent_client, database)
 
 
 @pytest.fixture
@@ -96,9 +83,7 @@ def build_valid_body(route, ids):
 
 def send_request(client, route, ids, **body_overrides):
     """Call route with a valid body on the records that ids names."""
-    path = RECORD_SEGMENT_PATTERN.sub(
-        lambda match: f"{match['collection']}/{ids[match['collection']]}", route.path
-    )
+    path = route.path.format(**select_path_parameters(route.path, ids))
     if route.is_upload:
         return client.request(route.method, path, files=build_photo_files())
     body = build_valid_body(route, ids) | body_overrides if route.body_fields else None
@@ -114,7 +99,7 @@ def read_content(response):
 
 @pytest.mark.parametrize("route", PRIVATE_ROUTES, ids=str)
 def test_private_route_needs_token(client, route):
-    path = RECORD_SEGMENT_PATTERN.sub(rf"\g<collection>/{uuid4()}", route.path)
+    path = route.path.format_map(defaultdict(uuid4))
 
     assert client.request(route.method, path).status_code == 401
 

@@ -95,3 +95,16 @@ def create_enquiry(client, database, **fields):
     submission = EnquirySubmission(**ENQUIRY_FIELDS | fields)
     enquiry = database.run(lambda session: submit_enquiry(session, client.agent["id"], submission))
     return client.get(f"/enquiries/{enquiry.id}").json()
+
+
+def create_record_of_each_type(client, database):
+    """Return the new ids by collection name."""
+    property_ = create_active_property(client, photo_count=2)
+    return {
+        "properties": property_["id"],
+        "photos": property_["photos"][0]["id"],
+        "leads": create_lead(client)["id"],
+        "visits": create_visit(client, propertyId=property_["id"])["id"],
+        "enquiries": create_enquiry(client, database)["id"],
+        "shortlists": create_shortlist(client, propertyIds=[property_["id"]])["id"],
+    }

@@ -1,8 +1,11 @@
 """The API's routes, read from its OpenAPI document."""
 
+import re
 from dataclasses import dataclass
 
 from doorfolio.main import create_api
+
+RECORD_SEGMENT_PATTERN = re.compile(r"(?P<collection>[\w-]+)/\{(?P<parameter>\w*id)\}")
 
 
 @dataclass(frozen=True)
@@ -26,3 +29,11 @@ def list_routes():
                 schema_name = content["application/json"]["schema"]["$ref"].split("/")[-1]
                 body_fields = tuple(document["components"]["schemas"][schema_name]["properties"])
             yield Route(method.upper(), path, body_fields, "multipart/form-data" in content)
+
+
+def select_path_parameters(path, ids_by_collection):
+    """Map each record id parameter of path to the id for the collection that precedes it."""
+    return {
+        match["parameter"]: ids_by_collection[match["collection"]]
+        for match in RECORD_SEGMENT_PATTERN.finditer(path)
+    }
