@@ -15,11 +15,12 @@ from doorfolio.jobs import run_job_timer
 from doorfolio.mail import MailSender, SmtpMailSender
 from doorfolio.middleware.access_log import AccessLogMiddleware
 from doorfolio.middleware.body_limit import BodyLimitMiddleware
+from doorfolio.middleware.cache_control import CacheControlMiddleware
 from doorfolio.middleware.locale import LocaleMiddleware
 from doorfolio.resources import open_resources
 from doorfolio.routes import router
 
-COMPRESSED_CONTENT_TYPES = (*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf")
+GZIP_EXCLUDED_CONTENT_TYPES = (*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf")
 
 
 def create_production_app() -> FastAPI:
@@ -56,8 +57,9 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         middleware=[
             Middleware(AccessLogMiddleware),
             Middleware(
-                GZipMiddleware, compresslevel=5, exclude_content_types=COMPRESSED_CONTENT_TYPES
+                GZipMiddleware, compresslevel=5, exclude_content_types=GZIP_EXCLUDED_CONTENT_TYPES
             ),
+            Middleware(CacheControlMiddleware),
             Middleware(LocaleMiddleware),
             Middleware(BodyLimitMiddleware),
         ],

@@ -43,3 +43,7 @@ def test_photo_is_not_compressed_again(client, agent_client):
     [photo] = create_draft_property(agent_client, photo_count=1)["photos"]
 
     assert "Content-Encoding" not in client.get(photo["url"]).headers
+
+
+def test_api_response_is_never_cached(agent_client):
+    assert agent_client.get("/sync").headers["Cache-Control"] == "no-store"
