@@ -28,6 +28,8 @@ class RateLimitCounter(Base):
     """The requests counted for one key in the window that ends at expires_at."""
 
     __tablename__ = "rate_limit_counters"
+    # Counting a request does not wait for the disk. A crash only resets the counts.
+    __table_args__ = ({"prefixes": ["UNLOGGED"]},)
 
     key_hash: Mapped[str] = mapped_column(primary_key=True)
     request_count: Mapped[int]

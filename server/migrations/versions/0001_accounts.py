@@ -90,6 +90,7 @@ def upgrade() -> None:
         sa.Column("request_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("key_hash"),
+        prefixes=["UNLOGGED"],
     )
     op.create_index("ix_rate_limit_counters_expires_at", "rate_limit_counters", ["expires_at"])
 
