@@ -1,6 +1,12 @@
 from typing import Annotated
 
-from pydantic import AfterValidator, Field
+from pydantic import (
+    AfterValidator,
+    Field,
+    ValidationError,
+    ValidatorFunctionWrapHandler,
+    field_validator,
+)
 
 from doorfolio.agents.schemas import AgentResponse
 from doorfolio.fields import (
@@ -31,6 +37,15 @@ class SignUpRequest(RequestModel):
     currency: CurrencyCode | None = None
     time_zone: TimeZoneName | None = None
     locale: LocaleTag | None = None
+
+    @field_validator("country_code", "currency", "time_zone", mode="wrap")
+    @classmethod
+    def ignore_unknown_region(cls, value: object, validate: ValidatorFunctionWrapHandler) -> object:
+        """These come from the device, so the agent could not correct an error on the form."""
+        try:
+            return validate(value)
+        except ValidationError:
+            return None
 
 
 class SignInRequest(RequestModel):
