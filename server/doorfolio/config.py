@@ -1,11 +1,24 @@
 """Settings, read from the environment or from `.env` in the working directory."""
 
+import re
 from typing import Annotated
 
 from pydantic import AfterValidator, AnyUrl, Field, SecretStr, UrlConstraints, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
-DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
+DATABASE_URL_PATTERN = re.compile(r"postgres(ql)?://([^/?#@\[\]]*@)?[^@#]*")
+
+
+def _validate_database_url(url: str) -> str:
+    """Refuse an unencoded password, whose tail would be parsed, and logged, as the address."""
+    if not DATABASE_URL_PATTERN.fullmatch(url):
+        raise ValueError(
+            "expected postgresql://user:password@host:port/name, with the password percent-encoded"
+        )
+    return url
+
+
+DatabaseUrl = Annotated[str, Field(repr=False), AfterValidator(_validate_database_url)]
 Origin = Annotated[
     str, Field(pattern=r"^https?://[^/?#\s]+/?$"), AfterValidator(lambda url: url.rstrip("/"))
 ]

@@ -115,7 +115,7 @@ async def _run_after_commit_callbacks(session: AsyncSession) -> None:
 async def _open_connection(database_url: str) -> "asyncpg.Connection[asyncpg.Record]":
     try:
         return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
-    except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
+    except (OSError, ValueError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
         raise DatabaseConnectionError(database_url, error) from error
 
 

@@ -88,7 +88,7 @@ class InternalError(ApiError):
 
 
 class ServiceUnavailableError(ApiError):
-    """The database, the media storage or the mail server failed, and a retry may succeed."""
+    """The database or the media storage failed, and a retry may succeed."""
 
     status_code = HTTPStatus.SERVICE_UNAVAILABLE
 

@@ -1,8 +1,10 @@
 import asyncio
+import sys
 from typing import Annotated
 
 import typer
 import uvicorn
+from obstore.exceptions import BaseError as ObjectStoreError
 
 from doorfolio.cli.transactions import require_migrated_database
 from doorfolio.config import DatabaseSettings, Settings
@@ -11,6 +13,7 @@ from doorfolio.logs import LOGGING_CONFIG
 from doorfolio.mail import SmtpMailSender
 from doorfolio.migrate import upgrade_database
 from doorfolio.resources import open_resources
+from doorfolio.storage import create_media_storage
 
 # Longer than the idle timeout of common proxies, so the proxy closes a connection first.
 KEEP_ALIVE_TIMEOUT_SECONDS = 125
@@ -36,8 +39,7 @@ def run_server(
     workers: Annotated[int, typer.Option(min=1, help="The number of processes.")] = 1,
 ) -> None:
     """Serve the API and the public pages, and run the maintenance jobs on a timer."""
-    settings = Settings()
-    require_migrated_database(settings.database_url)
+    settings = _load_usable_settings()
     uvicorn.run(
         "doorfolio.main:create_production_app",
         factory=True,
@@ -60,13 +62,23 @@ def run_server(
 @app.command()
 def run_jobs() -> None:
     """Run every maintenance job once."""
-    settings = Settings()
-    require_migrated_database(settings.database_url)
+    settings = _load_usable_settings()
     results = asyncio.run(_open_resources_and_run_jobs(settings))
     for name, result in results.items():
         typer.echo(f"{name}: {result}")
     if JobResult.FAILED in results.values():
         raise typer.Exit(code=1)
+
+
+def _load_usable_settings() -> Settings:
+    """Return the settings, or exit with one line if the database or the storage is unusable."""
+    settings = Settings()
+    require_migrated_database(settings.database_url)
+    try:
+        create_media_storage(settings.media_storage_url)
+    except (ObjectStoreError, OSError) as error:
+        sys.exit(f"Cannot open MEDIA_STORAGE_URL: {str(error).splitlines()[0]}")
+    return settings
 
 
 async def _open_resources_and_run_jobs(settings: Settings) -> dict[str, JobResult]:

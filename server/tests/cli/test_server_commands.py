@@ -42,6 +42,15 @@ def test_serve_refuses_a_database_with_pending_migrations(run_command, monkeypat
     assert "Run `doorfolio migrate`" in result.output
 
 
+def test_serve_refuses_a_relative_media_directory(run_command, monkeypatch):
+    monkeypatch.setenv("MEDIA_STORAGE_URL", "file://media")
+
+    result = run_command("serve --port 0")
+
+    assert result.exit_code == 1
+    assert "Cannot open MEDIA_STORAGE_URL" in result.output
+
+
 def test_migrate_changes_nothing_in_a_current_database(run_command, agent_client, database):
     expected_snapshot = database.create_snapshot()
 
