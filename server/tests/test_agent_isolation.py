@@ -36,7 +36,7 @@ RECORD_ROUTES = [route for route in PRIVATE_ROUTES if "{" in route.path]
 ACCOUNT_READ_ROUTES = [
     route for route in PRIVATE_ROUTES if route.method == "GET" and route not in RECORD_ROUTES
 ]
-CREATE_ROUTES = [route for route in ROUTES if "id" in route.body_fields]
+CREATE_ROUTES = [route for route in PRIVATE_ROUTES if "id" in route.body_fields]
 REFERENCE_CASES = [
     (route, field)
     for route in ROUTES
