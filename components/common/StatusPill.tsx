@@ -22,7 +22,7 @@ export function StatusPill({
   const { color, backgroundClass } = TONES[tone];
   return (
     // The outer row keeps the pill as wide as its label when the parent is a column.
-    <View className={clsx('flex-row', className)}>
+    <View className={clsx('max-w-full flex-row', className)}>
       <View
         className={clsx(
           'shrink flex-row items-center gap-1 rounded-full px-2.5 py-1',

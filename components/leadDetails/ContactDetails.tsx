@@ -28,7 +28,7 @@ function DetailLine({ icon, text }: { icon: IconName; text: string }): ReactElem
   return (
     <View className="flex-row items-center gap-3">
       <Icon name={icon} size={18} color="muted" />
-      <AppText selectable weight="medium" className="flex-1">
+      <AppText selectable weight="medium" className="min-w-0 flex-1">
         {text}
       </AppText>
     </View>

@@ -48,7 +48,7 @@ export function MatchingPropertiesSection({ lead }: { lead: Lead }): ReactElemen
         />
       ) : (
         <SectionPlaceholder
-          icon="sparkles-outline"
+          icon="search-outline"
           message={t(hasPreferences(lead) ? 'matching.noProperties' : 'matching.noPreferences')}
         />
       )}

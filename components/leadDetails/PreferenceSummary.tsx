@@ -21,7 +21,7 @@ export function PreferenceSummary({ lead }: { lead: Lead }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-1.5">
       {labels.map((label, index) => (
-        <StatusPill key={index} label={label} className="max-w-full" />
+        <StatusPill key={index} label={label} />
       ))}
     </View>
   );

@@ -19,8 +19,8 @@ export function LeadSummaryRow({ lead }: { lead: Lead }): ReactElement {
     <View className="flex-row items-center gap-3">
       <Avatar name={lead.name} size={44} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-start gap-2">
-          <AppText weight="bold" numberOfLines={2} className="flex-1" testID="lead-name">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
+          <AppText weight="bold" numberOfLines={2} className="shrink" testID="lead-name">
             {lead.name}
           </AppText>
           <LeadStatusPill status={lead.status} />

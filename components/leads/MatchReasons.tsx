@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Match, MatchReason } from '../../utils/matching';
-import { StatusPill } from '../common/StatusPill';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
 
 export function MatchReasons({ match }: { match: Match }): ReactElement {
   const { t } = useTranslation(['leads', 'common']);
@@ -17,23 +18,34 @@ export function MatchReasons({ match }: { match: Match }): ReactElement {
   };
 
   return (
-    <View className="flex-row flex-wrap gap-1.5">
+    <View className="flex-row flex-wrap gap-x-3 gap-y-1">
       {match.reasons.map((reason) => (
-        <StatusPill
-          key={reason}
-          label={labels[reason]}
-          tone="success"
-          icon="checkmark"
-          className="max-w-full"
-        />
+        <ReasonLabel key={reason} text={labels[reason]} color="success" />
       ))}
       {match.hasUncomparedBudget && (
-        <StatusPill
-          label={t('matching.reasons.uncomparedBudget', { currency })}
-          tone="warning"
-          className="max-w-full"
-        />
+        <ReasonLabel text={t('matching.reasons.uncomparedBudget', { currency })} color="warning" />
       )}
+    </View>
+  );
+}
+
+function ReasonLabel({
+  text,
+  color,
+}: {
+  text: string;
+  color: 'success' | 'warning';
+}): ReactElement {
+  return (
+    <View className="max-w-full flex-row items-center gap-1">
+      <Icon
+        name={color === 'success' ? 'checkmark-circle' : 'alert-circle'}
+        size={14}
+        color={color}
+      />
+      <AppText variant="caption" weight="semibold" color={color} className="shrink">
+        {text}
+      </AppText>
     </View>
   );
 }

@@ -25,13 +25,15 @@ export function ShortlistCard({ shortlist, lead }: ShortlistCardProps): ReactEle
   const locale = useFormatLocale();
   const properties = usePropertiesByIds(shortlist.propertyIds);
   const shareShortlist = useShortlistSharing(lead);
+  const date = formatDate(new Date(shortlist.createdAt), 'date', locale);
+  // The server assigns the token, so a shortlist that is still in the outbox has no link.
   const hasLink = shortlist.token !== '';
 
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-2">
         <AppText variant="small" weight="semibold" color="muted" className="flex-1">
-          {`${formatDate(new Date(shortlist.createdAt), 'date', locale)} · ${t('propertyCount', { count: properties.length })}`}
+          {`${date} · ${t('propertyCount', { count: properties.length })}`}
         </AppText>
         <PendingMark recordId={shortlist.id} />
         {shortlist.isRevoked && <StatusPill label={t('revocation.status')} tone="error" />}

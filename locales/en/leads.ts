@@ -4,7 +4,7 @@ export const leads = {
   unreadEnquiries_one: '{{count}} new enquiry',
   unreadEnquiries_other: '{{count}} new enquiries',
   list: {
-    searchPlaceholder: 'Search name, phone or e-mail',
+    searchPlaceholder: 'Search leads',
     groups: { followUps: 'To follow up', enquiries: 'New enquiries', others: 'Other leads' },
     emptyTitle: 'No leads yet',
     emptyMessage:

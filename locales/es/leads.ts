@@ -6,7 +6,7 @@ export const leads: typeof english = {
   unreadEnquiries_one: '{{count}} consulta nueva',
   unreadEnquiries_other: '{{count}} consultas nuevas',
   list: {
-    searchPlaceholder: 'Nombre, teléfono o correo',
+    searchPlaceholder: 'Buscar clientes',
     groups: {
       followUps: 'Para seguimiento',
       enquiries: 'Consultas nuevas',

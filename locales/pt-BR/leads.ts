@@ -6,7 +6,7 @@ export const leads: typeof english = {
   unreadEnquiries_one: '{{count}} mensagem nova',
   unreadEnquiries_other: '{{count}} mensagens novas',
   list: {
-    searchPlaceholder: 'Nome, telefone ou e-mail',
+    searchPlaceholder: 'Buscar clientes',
     groups: { followUps: 'Para retornar', enquiries: 'Mensagens novas', others: 'Outros clientes' },
     emptyTitle: 'Nenhum cliente ainda',
     emptyMessage:

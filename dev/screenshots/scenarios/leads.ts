@@ -22,6 +22,14 @@ export const scenarios: Scenario[] = [
   { name: 'leads-enquiry', height: 2000, run: (context) => openLead(context, /Priya Raman/) },
   { name: 'leads-overdue', run: (context) => openLead(context, /Tom Lindqvist/) },
   {
+    name: 'leads-matches',
+    async run(context) {
+      const { page, t } = context;
+      await openLead(context, /Daniel Okafor/);
+      await page.getByRole('button', { name: t('leads:deletion.action') }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'leads-delete',
     async run(context) {
       await openLead(context, /Tom Lindqvist/);
