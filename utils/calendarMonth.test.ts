@@ -3,12 +3,17 @@
  * @jest-environment-options {"timeZone": "America/Sao_Paulo"}
  */
 import { buildLead, buildVisit } from '../tests/support/builders';
-import { buildMonthAgenda, getDayAfterMonthChange, getFirstWeekday } from './calendarMonth';
+import {
+  buildMonthAgenda,
+  getDayAfterMonthChange,
+  getFirstWeekday,
+  groupCalendarFollowUps,
+} from './calendarMonth';
 
 const TODAY = '2027-03-10';
 
 function buildMarchAgenda({ visits = [], leads = [] }) {
-  return buildMonthAgenda({ visits, leads }, '2027-03-01', TODAY);
+  return buildMonthAgenda('2027-03-01', visits, groupCalendarFollowUps(leads, TODAY));
 }
 
 describe('buildMonthAgenda', () => {

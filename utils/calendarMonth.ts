@@ -23,6 +23,8 @@ export interface DayAgenda {
 /** Has an entry for every day of one month. */
 export type MonthAgenda = Record<LocalDay, DayAgenda>;
 
+type FollowUpsByDay = Partial<Record<LocalDay, Lead[]>>;
+
 export function getFirstWeekday(countryCode: string): number {
   return SUNDAY_FIRST_COUNTRY_CODES.includes(countryCode) ? SUNDAY : MONDAY;
 }
@@ -42,21 +44,23 @@ export function getDayAfterMonthChange(
 }
 
 /** An overdue follow-up is listed on its own day and on `today`. */
+export function groupCalendarFollowUps(leads: readonly Lead[], today: LocalDay): FollowUpsByDay {
+  return { ...groupFollowUpsByDay(leads), [today]: findDueFollowUps(leads, today) };
+}
+
 export function buildMonthAgenda(
-  { visits, leads }: { visits: readonly Visit[]; leads: readonly Lead[] },
   monthStart: LocalDay,
-  today: LocalDay
+  visits: readonly Visit[],
+  followUpsByDay: FollowUpsByDay
 ): MonthAgenda {
   const dayCount = getDaysInMonth(parseLocalDay(monthStart));
   const monthEnd = addLocalDays(monthStart, dayCount - 1);
   const visitsByDay = groupVisitsByDay(findVisitsNearDays(visits, monthStart, monthEnd));
-  const followUpsByDay = groupFollowUpsByDay(leads);
 
   return Object.fromEntries(
     times(dayCount, (dayIndex) => {
       const day = addLocalDays(monthStart, dayIndex);
-      const followUps = day === today ? findDueFollowUps(leads, today) : followUpsByDay[day];
-      return [day, { visits: visitsByDay[day] ?? [], followUps: followUps ?? [] }];
+      return [day, { visits: visitsByDay[day] ?? [], followUps: followUpsByDay[day] ?? [] }];
     })
   );
 }

@@ -10,7 +10,7 @@ import { getLocalDay, parseLocalDay, type LocalDay } from './localDays';
 import type { Visit } from './records';
 import { isStartInPast } from './visitSchedule';
 
-export const VISIT_STATUSES = ['scheduled', 'done', 'no_show', 'cancelled'] as const;
+export const VISIT_STATUSES = ['scheduled', 'done', 'cancelled', 'no_show'] as const;
 
 const DURATION_RANGE = { min: 15, max: 480 };
 const DEFAULT_DURATION_MIN = 60;

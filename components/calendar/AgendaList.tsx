@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 
 import type { LocalDay } from '../../utils/localDays';
@@ -9,7 +9,10 @@ import { SyncRefreshControl } from '../common/SyncRefreshControl';
 import { LeadListCard } from '../leads/LeadListCard';
 import { VisitListCard } from '../visits/VisitListCard';
 
+export type AgendaListRef = FlashListRef<Visit | Lead>;
+
 interface AgendaListProps {
+  ref?: Ref<AgendaListRef>;
   /** Visits, and leads to follow up. */
   records: readonly (Visit | Lead)[];
   today: LocalDay;
@@ -19,6 +22,7 @@ interface AgendaListProps {
 }
 
 export function AgendaList({
+  ref,
   records,
   today,
   isDateHidden,
@@ -39,6 +43,7 @@ export function AgendaList({
 
   return (
     <FlashList
+      ref={ref}
       data={records}
       renderItem={renderRecord}
       keyExtractor={(record) => record.id}

@@ -1,11 +1,16 @@
 import upperFirst from 'lodash/upperFirst';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useFormatLocale } from '../../hooks/useFormatLocale';
 import { useIsFirstSyncPending, useRecords } from '../../hooks/useRecords';
-import { buildMonthAgenda, getMonthStart, type DayAgenda } from '../../utils/calendarMonth';
+import {
+  buildMonthAgenda,
+  getMonthStart,
+  groupCalendarFollowUps,
+  type DayAgenda,
+} from '../../utils/calendarMonth';
 import { formatDate } from '../../utils/dateFormat';
 import { parseLocalDay, type LocalDay } from '../../utils/localDays';
 import type { Visit } from '../../utils/records';
@@ -14,8 +19,12 @@ import { AppText } from '../common/AppText';
 import { LoadingSkeleton } from '../common/LoadingSkeleton';
 import { SkeletonBlock } from '../common/SkeletonBlock';
 import { SectionPlaceholder } from '../leads/SectionPlaceholder';
-import { AgendaList } from './AgendaList';
+import { AgendaList, type AgendaListRef } from './AgendaList';
 import { MonthGrid, type DaySelectionProps } from './MonthGrid';
+
+// In a shorter window the grid hides the whole day list, so selecting a day scrolls to its start.
+const MIN_FULL_WINDOW_HEIGHT = 660;
+const DAY_LIST_SCROLL_OFFSET = 116;
 
 const EMPTY_AGENDA: DayAgenda = { visits: [], followUps: [] };
 
@@ -24,25 +33,45 @@ interface MonthViewProps extends DaySelectionProps {
 }
 
 /** The grid scrolls away with the day list, so that the list can fill a small screen. */
-export function MonthView({ visits, ...selectionProps }: MonthViewProps): ReactElement {
-  const { selectedDay, today } = selectionProps;
+export function MonthView({
+  visits,
+  selectedDay,
+  today,
+  onSelectDay,
+}: MonthViewProps): ReactElement {
+  const listRef = useRef<AgendaListRef>(null);
+  const { height: windowHeight } = useWindowDimensions();
   const leads = useRecords('lead');
+  const followUpsByDay = useMemo(() => groupCalendarFollowUps(leads, today), [leads, today]);
   const monthStart = getMonthStart(selectedDay);
   const monthAgenda = useMemo(
-    () => buildMonthAgenda({ visits, leads }, monthStart, today),
-    [visits, leads, monthStart, today]
+    () => buildMonthAgenda(monthStart, visits, followUpsByDay),
+    [monthStart, visits, followUpsByDay]
   );
   const dayAgenda = monthAgenda[selectedDay] ?? EMPTY_AGENDA;
   const records = useMemo(() => [...dayAgenda.visits, ...dayAgenda.followUps], [dayAgenda]);
 
+  function selectDay(day: LocalDay): void {
+    onSelectDay(day);
+    if (windowHeight < MIN_FULL_WINDOW_HEIGHT && getMonthStart(day) === monthStart) {
+      listRef.current?.scrollToOffset({ offset: DAY_LIST_SCROLL_OFFSET, animated: true });
+    }
+  }
+
   return (
     <AgendaList
+      ref={listRef}
       records={records}
       today={today}
       isDateHidden
       header={
         <>
-          <MonthGrid {...selectionProps} monthAgenda={monthAgenda} />
+          <MonthGrid
+            monthAgenda={monthAgenda}
+            selectedDay={selectedDay}
+            today={today}
+            onSelectDay={selectDay}
+          />
           <DayHeading day={selectedDay} agenda={dayAgenda} />
         </>
       }

@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useVisitForm } from '../../hooks/useVisitForm';
@@ -13,6 +14,7 @@ import { DeleteRecordButton } from '../common/DeleteRecordButton';
 import { FormScreen } from '../common/FormScreen';
 import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
+import { OverlapNotice } from './OverlapNotice';
 import { VisitDetailsSection } from './VisitDetailsSection';
 import { VisitLeadField } from './VisitLeadField';
 import { VisitLinks } from './VisitLinks';
@@ -38,6 +40,8 @@ export function VisitEditor({
   const { form, saveVisit } = useVisitForm(visit, defaults);
   const { control, formState } = form;
   const { isDirty, isSubmitting, isSubmitSuccessful } = formState;
+  // While the screen closes, a new visit would overlap itself and a second tap would duplicate it.
+  const isSavingOrSaved = isSubmitting || isSubmitSuccessful;
   const discardGuard = useDiscardGuard(isDirty);
   // After a deletion from this form, the screen is no longer focused.
   const isDeletedElsewhere = useIsFocused() && isEditing && !visit;
@@ -54,21 +58,27 @@ export function VisitEditor({
     navigation.goBack();
   }
 
+  function submitForm(): void {
+    form.handleSubmit(saveAndLeave, showInvalidFormToast)().catch(showFailureToast);
+  }
+
+  // The overlap warning is above Save, where it cannot be scrolled out of view.
+  const footer = (
+    <View className="flex-1 gap-3">
+      {!isSavingOrSaved && <OverlapNotice control={control} visitId={visit?.id} />}
+      <ActionButton
+        label={t('common:actions.save')}
+        isLoading={isSavingOrSaved}
+        onPress={submitForm}
+      />
+    </View>
+  );
+
   return (
     <FormScreen
       title={t(isEditing ? 'form.editTitle' : 'newVisit')}
       discardGuard={discardGuard}
-      footer={
-        <ActionButton
-          label={t('common:actions.save')}
-          // A second tap during the closing transition would otherwise create a second visit.
-          isLoading={isSubmitting || isSubmitSuccessful}
-          onPress={() =>
-            form.handleSubmit(saveAndLeave, showInvalidFormToast)().catch(showFailureToast)
-          }
-          className="flex-1"
-        />
-      }>
+      footer={footer}>
       {isDeletedElsewhere && <Notice tone="warning" message={t('form.deletedMeanwhile')} />}
       <Section title={t('form.visitSection')}>
         <VisitPropertyField control={control} deletedTitle={visit?.propertyTitle ?? null} />

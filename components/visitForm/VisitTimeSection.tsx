@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useToday } from '../../hooks/useCurrentTime';
 import type { VisitFormControl } from '../../hooks/useVisitForm';
 import { combineDayAndTime, getLocalDay } from '../../utils/localDays';
-import { parseDuration } from '../../utils/visitFormSchema';
 import { Section } from '../common/Section';
 import { DateField } from '../dates/DateField';
 import { TimeField } from '../dates/TimeField';
-import { OverlapNotice } from './OverlapNotice';
 import { VisitDurationField } from './VisitDurationField';
 
 interface VisitTimeSectionProps {
@@ -23,44 +20,26 @@ export function VisitTimeSection({ control, visitId }: VisitTimeSectionProps): R
   const { t } = useTranslation('calendar');
   const today = useToday();
   const { field, fieldState } = useController({ control, name: 'startAt' });
-  const [propertyId, duration, status] = useWatch({
-    control,
-    name: ['propertyId', 'duration', 'status'],
-  });
   const start = new Date(field.value);
   const startDay = getLocalDay(start);
-  const durationMin = parseDuration(duration);
 
   return (
     <Section title={t('form.timeSection')}>
-      <View className="flex-row flex-wrap gap-x-3 gap-y-4">
-        <DateField
-          label={t('form.date')}
-          isRequired
-          value={startDay}
-          minimumDay={visitId ? undefined : today}
-          onChange={(day) => field.onChange(combineDayAndTime(day, start).toISOString())}
-          className="grow basis-44"
-        />
-        <TimeField
-          label={t('form.time')}
-          isRequired
-          value={start}
-          error={fieldState.error?.message}
-          onChange={(time) => field.onChange(combineDayAndTime(startDay, time).toISOString())}
-          className="grow basis-36"
-        />
-      </View>
+      <DateField
+        label={t('form.date')}
+        isRequired
+        value={startDay}
+        minimumDay={visitId ? undefined : today}
+        onChange={(day) => field.onChange(combineDayAndTime(day, start).toISOString())}
+      />
+      <TimeField
+        label={t('form.time')}
+        isRequired
+        value={start}
+        error={fieldState.error?.message}
+        onChange={(time) => field.onChange(combineDayAndTime(startDay, time).toISOString())}
+      />
       <VisitDurationField control={control} startAt={field.value} />
-      {durationMin !== null && (
-        <OverlapNotice
-          visitId={visitId}
-          propertyId={propertyId}
-          startAt={field.value}
-          durationMin={durationMin}
-          status={status}
-        />
-      )}
     </Section>
   );
 }

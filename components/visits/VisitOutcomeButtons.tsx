@@ -7,7 +7,7 @@ import { showFailureToast, showToast } from '../../services/toast';
 import type { Visit } from '../../utils/records';
 import { ActionButton } from '../common/ActionButton';
 
-const OUTCOMES = ['done', 'no_show', 'cancelled'] as const;
+const OUTCOMES = ['done', 'cancelled', 'no_show'] as const;
 
 export function VisitOutcomeButtons({ visitId }: { visitId: string }): ReactElement {
   const { t } = useTranslation(['calendar', 'common']);

@@ -17,6 +17,8 @@ import {
 } from '../support/calendar';
 import { pickDate, pickTime } from '../support/dateFields';
 import { fillField, openTab, pressButton, selectOption } from '../support/interactions';
+import { openLead } from '../support/leadScreens';
+import { openPropertyDetails } from '../support/portfolioScreens';
 
 async function renderNewVisitForm() {
   const property = buildProperty({ title: 'Garden flat' });
@@ -41,8 +43,7 @@ it("acceptance check 8: a new visit gets a calendar dot and shows in the lead's 
     { leadId: lead.id, startAt: buildTimestamp(TOMORROW, '10:00'), durationMin: 60 },
   ]);
   expect(countDots(TOMORROW)).toBe(1);
-  await openTab('Leads');
-  await pressButton(/Márcia/);
+  await openLead('Márcia');
   expect(await screen.findByTestId('visit-card')).toHaveTextContent(/Mar 9.*10:00.*Garden flat/);
 });
 
@@ -67,8 +68,7 @@ it('syncs a lead and its visit that were both created offline', async () => {
 it('preselects the property whose detail opened the form', async () => {
   const property = buildProperty({ title: 'Garden flat' });
   const app = await renderCalendar({ properties: [property] });
-  await openTab('Explore');
-  await pressButton(/^Garden flat/);
+  await openPropertyDetails(property);
 
   await pressButton('Schedule visit');
   await saveVisit();

@@ -16,7 +16,7 @@ async function openNewVisit({ openTab, pressButton, t }: ScenarioContext): Promi
 
 export const scenarios: Scenario[] = [
   { name: 'calendar-today', run: ({ openTab }) => openTab('Calendar') },
-  { name: 'calendar-day', height: 1100, run: openUpcomingDay },
+  { name: 'calendar-day', run: openUpcomingDay },
   { name: 'calendar-empty', account: 'empty', run: ({ openTab }) => openTab('Calendar') },
   {
     name: 'calendar-needs-update',
@@ -46,7 +46,6 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'visit-overlap',
-    height: 1100,
     async run(context) {
       await openUpcomingDay(context);
       await context.pressButton(context.t('calendar:newVisit'));
@@ -55,7 +54,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'visit-edit',
-    height: 1300,
+    height: 1450,
     async run(context) {
       await openUpcomingDay(context);
       await context.page.getByTestId('visit-card').first().click();
