@@ -1,19 +1,20 @@
 """Sends through SmtpMailSender to a real SMTP server on loopback."""
 
-import asyncio
 import ssl
 from contextlib import ExitStack
 from email import message_from_bytes, policy
 
+import psutil
 import pytest
 import trustme
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
+from anyio.from_thread import start_blocking_portal
 from pydantic import AnyUrl
 
 from doorfolio.mail import Mail, MailDeliveryError, SmtpMailSender
 from tests.support.accounts import sign_up_agent
-from tests.support.live_server import find_free_port
+from tests.support.live_server import find_free_port, wait_until
 from tests.support.plans import post_upgrade_request
 
 MAIL = Mail(recipient="ana@example.com", subject="Código de recuperação", body="Olá, João")
@@ -37,9 +38,26 @@ class RecordingHandler:
         return AuthResult(success=login == CREDENTIALS, handled=False)
 
 
+def has_open_connection(port):
+    connections = psutil.Process().net_connections("tcp")
+    return any(item.raddr and port in (item.laddr.port, item.raddr.port) for item in connections)
+
+
 @pytest.fixture
 def handler():
     return RecordingHandler()
+
+
+@pytest.fixture(scope="module")
+def send_mail():
+    """The event loop outlives each call, because a TLS connection closes in the background."""
+    with start_blocking_portal() as portal:
+
+        def send_mail_through_url(smtp_url, mail=MAIL):
+            sender = SmtpMailSender(AnyUrl(smtp_url), "Doorfolio <no-reply@example.com>")
+            portal.call(sender.send_mail, mail)
+
+        yield send_mail_through_url
 
 
 @pytest.fixture
@@ -60,6 +78,8 @@ def start_smtp_server(handler):
             )
             server.start()
             stack.callback(server.stop)
+            # Stopping the server would leak a connection that is still closing.
+            stack.callback(wait_until, lambda: not has_open_connection(port))
             return f"127.0.0.1:{port}"
 
         yield start_server
@@ -76,12 +96,7 @@ def tls_context(monkeypatch, tmp_path):
     return context
 
 
-def send_mail(smtp_url, mail=MAIL):
-    sender = SmtpMailSender(AnyUrl(smtp_url), "Doorfolio <no-reply@example.com>")
-    asyncio.run(sender.send_mail(mail))
-
-
-def test_mail_arrives_with_its_accents(start_smtp_server, handler):
+def test_mail_arrives_with_its_accents(send_mail, start_smtp_server, handler):
     send_mail(f"smtp://{start_smtp_server()}")
 
     [message] = handler.messages
@@ -89,7 +104,7 @@ def test_mail_arrives_with_its_accents(start_smtp_server, handler):
     assert message.get_content().strip() == MAIL.body
 
 
-def test_sender_logs_in_over_starttls(start_smtp_server, handler, tls_context):
+def test_sender_logs_in_over_starttls(send_mail, start_smtp_server, handler, tls_context):
     address = start_smtp_server(tls_context=tls_context, require_starttls=True, auth_required=True)
 
     send_mail(f"smtp://{URL_CREDENTIALS}@{address}")
@@ -97,13 +112,13 @@ def test_sender_logs_in_over_starttls(start_smtp_server, handler, tls_context):
     assert handler.recipients == [MAIL.recipient]
 
 
-def test_smtps_url_uses_implicit_tls(start_smtp_server, handler, tls_context):
+def test_smtps_url_uses_implicit_tls(send_mail, start_smtp_server, handler, tls_context):
     send_mail(f"smtps://{start_smtp_server(ssl_context=tls_context)}")
 
     assert handler.recipients == [MAIL.recipient]
 
 
-def test_credentials_are_never_sent_without_tls(start_smtp_server, handler):
+def test_credentials_are_never_sent_without_tls(send_mail, start_smtp_server, handler):
     address = start_smtp_server(auth_require_tls=False)
 
     with pytest.raises(MailDeliveryError):
@@ -112,7 +127,7 @@ def test_credentials_are_never_sent_without_tls(start_smtp_server, handler):
     assert handler.logins == []
 
 
-def test_untrusted_certificate_is_refused(start_smtp_server, tls_context, monkeypatch):
+def test_untrusted_certificate_is_refused(send_mail, start_smtp_server, tls_context, monkeypatch):
     address = start_smtp_server(tls_context=tls_context)
     monkeypatch.delenv("SSL_CERT_FILE")
 
@@ -120,7 +135,7 @@ def test_untrusted_certificate_is_refused(start_smtp_server, tls_context, monkey
         send_mail(f"smtp://{URL_CREDENTIALS}@{address}")
 
 
-def test_wrong_password_is_a_delivery_error(start_smtp_server, tls_context):
+def test_wrong_password_is_a_delivery_error(send_mail, start_smtp_server, tls_context):
     address = start_smtp_server(tls_context=tls_context)
 
     with pytest.raises(MailDeliveryError):
@@ -131,7 +146,7 @@ def test_wrong_password_is_a_delivery_error(start_smtp_server, tls_context):
     "name", ["Ana\r\nCc: other@example.com", "Ana =?utf-8?q?=0D=0ACc:_other@example.com?="]
 )
 def test_line_break_in_a_name_cannot_add_a_header(
-    client, sent_mail, start_smtp_server, handler, name
+    send_mail, client, sent_mail, start_smtp_server, handler, name
 ):
     post_upgrade_request(sign_up_agent(client, name=name))
 
