@@ -5,6 +5,14 @@ from doorfolio.errors import ApiError
 from doorfolio.public_pages.rendering import Page
 
 READ_METHODS = ["GET", "HEAD"]
+PAGE_PATH_PREFIXES = ("/@", "/s/")
+
+
+def is_page_request(request: Request) -> bool:
+    """Return whether request is for a public page, or is a browser's for an unknown address."""
+    if request.scope["path"].startswith(PAGE_PATH_PREFIXES):
+        return True
+    return "route" not in request.scope and "text/html" in request.headers.get("Accept", "")
 
 
 def build_page_response(request: Request, page: Page) -> HTMLResponse:

@@ -7,6 +7,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from doorfolio.errors import ApiError
 from doorfolio.i18n import translate, use_locale
 from doorfolio.models import Agent
 from doorfolio.public_pages import queries
@@ -118,6 +119,14 @@ def render_missing_page(title: str | None = None) -> Page:
         description=translate("Check the link, or ask the person who sent it for a new one."),
     )
     return render_page("unavailable.html", None, metadata, status_code=HTTPStatus.NOT_FOUND)
+
+
+def render_error_page(error: ApiError) -> Page:
+    """Render a failure in the visitor's language, without using the database."""
+    if error.status_code == HTTPStatus.NOT_FOUND:
+        return render_missing_page()
+    metadata = PageMetadata(title=translate("That didn't work"), description=error.message)
+    return render_page("unavailable.html", None, metadata, status_code=error.status_code)
 
 
 async def _render_unavailable_listing_page(session: AsyncSession, agent: Agent) -> Page:
