@@ -3,6 +3,7 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
+import { renderUnicodeCompact } from 'uqr';
 
 import { findLanAddress } from './lanAddress';
 import { probePort } from './ports';
@@ -50,10 +51,16 @@ async function requireFreePort(address: string, port: string, optionName: string
   }
 }
 
+/** Expo prints no QR code in the headless mode that lets it start with no internet. */
+function printAppAddress({ host, expoPort }: DevelopmentOptions): void {
+  const appUrl = `exp://${host}:${expoPort}`;
+  console.log(`App:        ${appUrl} (scan to open it in Expo Go)\n`);
+  console.log(renderUnicodeCompact(appUrl, { border: 2 }));
+}
+
 function startExpo({ host, expoPort }: DevelopmentOptions, apiUrl: string): ChildProcess {
   return spawn(process.execPath, [EXPO_CLI_PATH, 'start', 'dev', '--port', expoPort], {
     cwd: PROJECT_DIRECTORY,
-    // Expo needs the terminal for its QR code and keyboard commands.
     stdio: 'inherit',
     env: {
       ...EXPO_OFFLINE_ENVIRONMENT,
@@ -84,6 +91,7 @@ async function startDevelopment(): Promise<void> {
     commandArguments: ['--host', options.bindAddress, '--port', options.serverPort],
     stdout: 'inherit',
   });
+  printAppAddress(options);
   await superviseProcesses([server.child, startExpo(options, server.url)]);
 }
 
