@@ -10,6 +10,8 @@ interface MenuRowProps {
   label: string;
   value?: string;
   isDestructive?: boolean;
+  /** Turn off for a row that acts at once and opens nothing. */
+  hasChevron?: boolean;
   onPress: () => void;
 }
 
@@ -18,6 +20,7 @@ export function MenuRow({
   label,
   value,
   isDestructive = false,
+  hasChevron = true,
   onPress,
 }: MenuRowProps): ReactElement {
   return (
@@ -36,7 +39,7 @@ export function MenuRow({
           {value}
         </AppText>
       ) : null}
-      <Icon name="chevron-forward" size={18} color="muted" />
+      {hasChevron && <Icon name="chevron-forward" size={18} color="muted" />}
     </Pressable>
   );
 }

@@ -27,11 +27,13 @@ export function PhotoGrid({
   const photoIds = photos.map(({ id }) => id);
 
   function movePhoto(photoId: string, targetIndex: number): void {
+    setSelectedId(null);
     const otherIds = without(photoIds, photoId);
     onChange([...otherIds.slice(0, targetIndex), photoId, ...otherIds.slice(targetIndex)]);
   }
 
   function removePhoto(photoId: string): void {
+    setSelectedId(null);
     onChange(without(photoIds, photoId));
   }
 

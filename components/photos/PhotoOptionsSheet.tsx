@@ -25,48 +25,36 @@ export function PhotoOptionsSheet({
 }: PhotoOptionsSheetProps): ReactElement | null {
   const { t } = useTranslation(['propertyForm', 'common']);
   const photo = photos[index];
-
-  function movePhoto(targetIndex: number): void {
-    onClose();
-    onMove(targetIndex);
-  }
-
-  function removePhoto(): void {
-    onClose();
-    onRemove();
-  }
-
   if (photo === undefined) return null;
+
+  const moves = [
+    { icon: 'star-outline', label: t('photos.makeCover'), targetIndex: 0 },
+    { icon: 'arrow-back', label: t('photos.moveEarlier'), targetIndex: index - 1 },
+    { icon: 'arrow-forward', label: t('photos.moveLater'), targetIndex: index + 1 },
+  ] as const;
+  const availableMoves = moves.filter(
+    ({ targetIndex }) => targetIndex !== index && photos[targetIndex] !== undefined
+  );
+
   return (
     <Sheet title={t('photos.name', { position: index + 1 })} isVisible onClose={onClose}>
       <Image source={photo.uri} accessible={false} className="h-44 rounded-2xl bg-subtle" />
       <View className="-my-2">
-        {index > 0 && (
-          <>
-            <MenuRow
-              icon="star-outline"
-              label={t('photos.makeCover')}
-              onPress={() => movePhoto(0)}
-            />
-            <MenuRow
-              icon="arrow-back"
-              label={t('photos.moveEarlier')}
-              onPress={() => movePhoto(index - 1)}
-            />
-          </>
-        )}
-        {index < photos.length - 1 && (
+        {availableMoves.map(({ icon, label, targetIndex }) => (
           <MenuRow
-            icon="arrow-forward"
-            label={t('photos.moveLater')}
-            onPress={() => movePhoto(index + 1)}
+            key={icon}
+            icon={icon}
+            label={label}
+            hasChevron={false}
+            onPress={() => onMove(targetIndex)}
           />
-        )}
+        ))}
         <MenuRow
           icon="trash-outline"
           label={t('common:actions.remove')}
           isDestructive
-          onPress={removePhoto}
+          hasChevron={false}
+          onPress={onRemove}
         />
       </View>
     </Sheet>

@@ -51,7 +51,7 @@ export function PhotosSection({
         size={photos.length > 0 ? 'small' : 'large'}
         hasError={errorMessage !== undefined}
         isPreparing={selection.isPreparing}
-        onSelect={addPhotos}
+        onSelect={(source) => void addPhotos(source)}
       />
       <AppText
         variant="small"

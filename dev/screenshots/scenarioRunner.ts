@@ -35,7 +35,6 @@ async function openPhonePage(
     viewport: { width, height: scenario.height ?? height },
     deviceScaleFactor: 2,
     locale: options.language,
-    timezoneId: 'America/Sao_Paulo',
     reducedMotion: 'reduce',
   });
   page.on('pageerror', (error) => console.error(`${scenario.name}: ${error.stack}`));
@@ -82,6 +81,8 @@ async function signInForScenario(
 }
 
 async function saveScreenshots(page: Page, name: string, options: CaptureOptions): Promise<void> {
+  // The focus ring is Chromium's own; a phone draws none.
+  await page.addStyleTag({ content: ':focus { outline: none }' });
   await scaleText(page, options.fontScale);
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });

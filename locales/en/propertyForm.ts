@@ -93,7 +93,7 @@ export const propertyForm = {
       "{{count}} photo can't be uploaded offline. It stays on this phone until you reconnect.",
     offline_other:
       "{{count}} photos can't be uploaded offline. They stay on this phone until you reconnect.",
-    incomplete: 'Retry or remove the photos that failed to upload.',
+    incomplete: 'Publish again once every photo is uploaded.',
     failed_one: "{{count}} photo wasn't uploaded. {{reason}}",
     failed_other: "{{count}} photos weren't uploaded. {{reason}}",
   },

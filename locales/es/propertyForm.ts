@@ -95,7 +95,7 @@ export const propertyForm: typeof english = {
       '{{count}} foto no se puede subir sin conexión. Queda en este teléfono hasta que te reconectes.',
     offline_other:
       '{{count}} fotos no se pueden subir sin conexión. Quedan en este teléfono hasta que te reconectes.',
-    incomplete: 'Reintenta o quita las fotos que no se subieron.',
+    incomplete: 'Vuelve a publicar cuando todas las fotos estén subidas.',
     failed_one: '{{count}} foto no se subió. {{reason}}',
     failed_other: '{{count}} fotos no se subieron. {{reason}}',
   },

@@ -95,7 +95,7 @@ export const propertyForm: typeof english = {
       '{{count}} foto não pode ser enviada sem conexão. Ela fica neste celular até você se reconectar.',
     offline_other:
       '{{count}} fotos não podem ser enviadas sem conexão. Elas ficam neste celular até você se reconectar.',
-    incomplete: 'Reenvie ou remova as fotos que não foram enviadas.',
+    incomplete: 'Publique de novo quando todas as fotos forem enviadas.',
     failed_one: '{{count}} foto não foi enviada. {{reason}}',
     failed_other: '{{count}} fotos não foram enviadas. {{reason}}',
   },

@@ -68,7 +68,7 @@ export function PropertyFormScreen({
           isDraft={property === undefined || property.status === 'draft'}
           isDisabled={isDeleted || photoSelection.isPreparing}
           runningAction={runningAction}
-          onSubmit={submitForm}
+          onSubmit={(action) => void submitForm(action)}
         />
       }>
       <FormError message={isDeleted ? t('deleted') : publishErrorMessage} />
