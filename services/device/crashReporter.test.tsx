@@ -9,6 +9,9 @@ const LOOPBACK_URL = 'http://127.0.0.1/bugsnag';
 const mockDeviceId = 'cjld2cjxh0000qzrmn831i7rn';
 
 jest.mock('expo-secure-store', () => ({ getItem: () => mockDeviceId }));
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
+);
 
 /** Runs the real Bugsnag client, with a mock in place of `fetch`. */
 async function createReporter() {
