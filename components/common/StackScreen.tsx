@@ -32,7 +32,7 @@ export function StackScreen({ title, headerAction, children }: StackScreenProps)
             variant="header"
             color="onBrand"
             role="heading"
-            numberOfLines={1}
+            numberOfLines={2}
             className="flex-1 text-center">
             {title}
           </AppText>
