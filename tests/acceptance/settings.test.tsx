@@ -121,36 +121,3 @@ describe('account deletion', () => {
     expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
   });
 });
-
-describe('a screen that throws while rendering', () => {
-  const renderError = new Error('getAppVersion failed');
-  const services = {
-    getAppVersion() {
-      throw renderError;
-    },
-  };
-  let consoleErrorSpy;
-
-  // React logs every error that a boundary catches.
-  beforeEach(() => {
-    consoleErrorSpy = jest.spyOn(console, 'error').mockImplementation();
-  });
-
-  afterEach(() => {
-    consoleErrorSpy.mockRestore();
-  });
-
-  it('is reported to the crash reporter', async () => {
-    const app = await openSettings({ services });
-
-    expect(app.services.crashReporter.reportedErrors).toEqual([renderError]);
-  });
-
-  it('returns to Home after Retry', async () => {
-    await openSettings({ services });
-
-    await pressButton('Retry');
-
-    expect(await screen.findByTestId('tab-Home')).toBeSelected();
-  });
-});

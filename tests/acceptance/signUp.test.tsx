@@ -4,11 +4,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createAccount } from '../support/accounts';
 import { OFFLINE_MESSAGE } from '../support/accountScreens';
+import { startServerProxy } from '../support/faultServers';
 import { fillField, pressButton } from '../support/interactions';
 import { renderSignedOutApp } from '../support/renderApp';
 
-async function openSignUp() {
-  const app = await renderSignedOutApp();
+async function openSignUp(options) {
+  const app = await renderSignedOutApp(options);
   await pressButton('Sign up');
   return app;
 }
@@ -102,6 +103,19 @@ describe('the slug field', () => {
     await fillField('Your link', agent.slug.toUpperCase());
 
     expect(await screen.findByText('This link is already taken.')).toBeOnTheScreen();
+  });
+
+  it('checks the next slug after a request got no answer', async () => {
+    const proxy = await startServerProxy();
+    await openSignUp({ services: { apiBaseUrl: proxy.url } });
+    proxy.switches = { isOffline: true };
+    await fillField('Your link', createUnusedSlug());
+    await screen.findByText('Connect to the internet to check this link.');
+
+    proxy.switches = {};
+    await fillField('Your link', createUnusedSlug());
+
+    expect(await screen.findByText('This link is available.')).toBeOnTheScreen();
   });
 
   it('says that the check needs a connection', async () => {
