@@ -1,14 +1,16 @@
 import csv
 from collections.abc import Iterator
-from io import StringIO
 
 from doorfolio.i18n import translate
-from doorfolio.lead_import.errors import InvalidFileError
+from doorfolio.lead_import.errors import ColumnLimitError, InvalidFileError
 from doorfolio.lead_import.tables import Table, build_table, score_table
+from doorfolio.lead_import.text_lines import open_text
 
 DELIMITERS = ",;\t|"
 # Below the csv module's field size limit, so that a wrong delimiter cannot exceed it.
 DELIMITER_SAMPLE_LENGTH = 64_000
+# Excel's last column. It can pad each row with empty cells up to there.
+MAX_DELIMITER_COUNT = 16_384
 
 
 def read_csv(text: str) -> Table:
@@ -26,7 +28,7 @@ def _detect_delimiter(text: str) -> str:
 def _parse_rows(text: str, delimiter: str) -> Iterator[list[str]]:
     """Parse strictly, because an unclosed quotation mark would swallow the rows after it."""
     reader = csv.reader(
-        StringIO(text, newline=None), delimiter=delimiter, skipinitialspace=True, strict=True
+        _iterate_lines(text, delimiter), delimiter=delimiter, skipinitialspace=True, strict=True
     )
     row_number = 1
     try:
@@ -39,3 +41,11 @@ def _parse_rows(text: str, delimiter: str) -> Iterator[list[str]]:
             row=row_number,
         )
         raise InvalidFileError(message) from error
+
+
+def _iterate_lines(text: str, delimiter: str) -> Iterator[str]:
+    """Refuse a line of millions of cells before the csv module allocates them."""
+    for line in open_text(text):
+        if line.count(delimiter) > MAX_DELIMITER_COUNT:
+            raise ColumnLimitError
+        yield line

@@ -4,6 +4,7 @@ from doorfolio.errors import InvalidInputError
 from doorfolio.i18n import get_current_locale, translate
 
 MAX_ROW_COUNT = 20_000
+MAX_COLUMN_COUNT = 200
 
 
 class InvalidFileError(InvalidInputError):
@@ -23,9 +24,21 @@ class RowLimitError(InvalidFileError):
         )
 
 
+class ColumnLimitError(InvalidFileError):
+    def __init__(self) -> None:
+        super().__init__(
+            translate("An import takes up to {limit} columns.", limit=MAX_COLUMN_COUNT)
+        )
+
+
 class InvalidRowError(Exception):
     """One row cannot become a lead. The app shows `reason` beside the row number."""
 
     def __init__(self, reason: str) -> None:
         super().__init__("invalid_row")
         self.reason = reason
+
+
+def enforce_row_limit(row_count: int) -> None:
+    if row_count > MAX_ROW_COUNT:
+        raise RowLimitError

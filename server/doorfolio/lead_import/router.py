@@ -25,5 +25,4 @@ async def import_leads(
     session: DatabaseSession,
     agent: CurrentAgent,
 ) -> LeadImportReport:
-    content = await file.read()
-    return await service.import_leads(session, agent, content, column_fields, dry_run=dry_run)
+    return await service.import_leads(session, agent, file.file, column_fields, dry_run=dry_run)

@@ -1,16 +1,17 @@
-import asyncio
-from dataclasses import asdict
+from typing import BinaryIO
 from uuid import UUID
 
-from sqlalchemy import insert, select
+from anyio import CapacityLimiter, to_thread
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from doorfolio.errors import InvalidInputError
 from doorfolio.i18n import translate
 from doorfolio.lead_import.candidates import LeadCandidate, validate_contacts
 from doorfolio.lead_import.columns import describe_mapping_error
+from doorfolio.lead_import.contacts import ContactFile
 from doorfolio.lead_import.errors import InvalidFileError
 from doorfolio.lead_import.files import read_contact_file
+from doorfolio.lead_import.queries import find_known_details, insert_leads
 from doorfolio.lead_import.schemas import LeadImportField, LeadImportReport, LeadImportSample
 from doorfolio.models import Agent, Lead
 from doorfolio.sync.quotas import reserve_quota
@@ -18,23 +19,34 @@ from doorfolio.sync.versions import lock_agent, reserve_versions
 
 SAMPLE_LEAD_COUNT = 3
 
+# An import holds its whole file in memory, and two threads would not parse faster than one.
+_import_limiter = CapacityLimiter(1)
+
 
 async def import_leads(
     session: AsyncSession,
     agent: Agent,
-    content: bytes,
+    source: BinaryIO,
     column_fields: list[LeadImportField] | None,
     *,
     dry_run: bool,
 ) -> LeadImportReport:
-    """Add every new, valid lead in content within the caller's transaction, unless dry_run."""
-    contact_file = await asyncio.to_thread(read_contact_file, content, column_fields)
+    """Add every new, valid lead in source within the caller's transaction, unless dry_run."""
+    async with _import_limiter:
+        content = await to_thread.run_sync(source.read)
+        contact_file = await to_thread.run_sync(read_contact_file, content, column_fields)
+        return await _import_contacts(session, agent, contact_file, dry_run=dry_run)
+
+
+async def _import_contacts(
+    session: AsyncSession, agent: Agent, contact_file: ContactFile, *, dry_run: bool
+) -> LeadImportReport:
     if not contact_file.contacts:
         raise InvalidFileError(translate("There are no leads in this file."))
     mapping_error = describe_mapping_error(contact_file.columns)
     if mapping_error and not dry_run:
         raise InvalidInputError({"columnFields": mapping_error})
-    candidates, invalid_rows = await asyncio.to_thread(
+    candidates, invalid_rows = await to_thread.run_sync(
         validate_contacts, contact_file.contacts, agent.country_code
     )
     if dry_run:
@@ -60,15 +72,9 @@ async def _insert_new_leads(
     """Look for duplicates under the agent row lock, so that concurrent imports add a lead once."""
     agent = await lock_agent(session, agent_id)
     new_leads = await _exclude_duplicates(session, agent_id, candidates)
-    if new_leads:
-        reserve_quota(agent, Lead, len(new_leads))
-        versions = reserve_versions(session, agent, len(new_leads))
-        rows = [
-            {**asdict(lead), "agent_id": agent_id, "sync_version": version}
-            for lead, version in zip(new_leads, versions, strict=True)
-        ]
-        # Without render_nulls, SQLAlchemy starts a new batch whenever a phone or e-mail is None.
-        await session.execute(insert(Lead).execution_options(render_nulls=True), rows)
+    reserve_quota(agent, Lead, len(new_leads))
+    versions = reserve_versions(session, agent, len(new_leads))
+    await insert_leads(session, agent_id, new_leads, versions)
     return new_leads
 
 
@@ -76,8 +82,7 @@ async def _exclude_duplicates(
     session: AsyncSession, agent_id: UUID, candidates: list[LeadCandidate]
 ) -> list[LeadCandidate]:
     """Drop each candidate whose phone or e-mail belongs to a lead or to an earlier candidate."""
-    rows = await session.execute(select(Lead.phone, Lead.email).where(Lead.agent_id == agent_id))
-    known_details = {detail for row in rows for detail in row if detail}
+    known_details = await find_known_details(session, agent_id, candidates)
     new_leads: list[LeadCandidate] = []
     for candidate in candidates:
         details = {detail for detail in (candidate.phone, candidate.email) if detail}

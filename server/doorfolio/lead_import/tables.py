@@ -5,13 +5,16 @@ from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from itertools import islice, takewhile
 
-from doorfolio.i18n import translate
-from doorfolio.lead_import.errors import MAX_ROW_COUNT, InvalidFileError, RowLimitError
+from doorfolio.lead_import.errors import (
+    MAX_COLUMN_COUNT,
+    MAX_ROW_COUNT,
+    ColumnLimitError,
+    enforce_row_limit,
+)
 from doorfolio.lead_import.schemas import LeadImportField
 from doorfolio.lead_import.vocabulary import recognize_header
 
 HEADER_SEARCH_ROW_COUNT = 20
-MAX_COLUMN_COUNT = 200
 MIN_HEADER_FIELD_COUNT = 2
 CONTACT_DETAIL_PATTERN = re.compile(r"\w@\w|\d{3}[ .-]?\d{3}")
 
@@ -39,8 +42,7 @@ def build_table(cell_rows: Iterable[Sequence[str]]) -> Table:
     rows = list(islice(_iterate_rows(cell_rows), HEADER_SEARCH_ROW_COUNT + MAX_ROW_COUNT + 1))
     header = _find_header(rows[:HEADER_SEARCH_ROW_COUNT])
     data_rows = [row for row in rows if row.number > header.number]
-    if len(data_rows) > MAX_ROW_COUNT:
-        raise RowLimitError
+    enforce_row_limit(len(data_rows))
     # Lists that were pasted together repeat the header.
     return Table(header, [row for row in data_rows if row.cells != header.cells])
 
@@ -59,9 +61,7 @@ def _iterate_rows(cell_rows: Iterable[Sequence[str]]) -> Iterator[Row]:
         while cells and not cells[-1]:
             cells.pop()
         if len(cells) > MAX_COLUMN_COUNT:
-            raise InvalidFileError(
-                translate("An import takes up to {limit} columns.", limit=MAX_COLUMN_COUNT)
-            )
+            raise ColumnLimitError
         if cells:
             yield Row(row_number, cells)
 

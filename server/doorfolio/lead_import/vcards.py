@@ -1,16 +1,25 @@
-import re
-from io import StringIO
+"""Reads vCard files with vobject's line parser.
 
-import vobject
-from vobject.base import Component, ContentLine, VObjectError
+vobject.readComponents also builds every address, photo and label, which takes several times longer.
+"""
+
+import re
+from collections.abc import Iterator
+
+from vobject.base import ContentLine, VObjectError, getLogicalLines, textLineToContentLine
+from vobject.vcard import NameBehavior, VCardTextBehavior
 
 from doorfolio.i18n import translate
 from doorfolio.lead_import.contacts import RawContact
-from doorfolio.lead_import.errors import MAX_ROW_COUNT, InvalidFileError, RowLimitError
+from doorfolio.lead_import.errors import MAX_COLUMN_COUNT, InvalidFileError, enforce_row_limit
+from doorfolio.lead_import.text_lines import open_text
 
-CARD_START_PATTERN = re.compile(r"^BEGIN:VCARD", re.IGNORECASE | re.MULTILINE)
-# A portrait is most of a card's size, and vobject cannot parse the form that Android writes.
-PHOTO_PROPERTY_PATTERN = re.compile(r"^PHOTO[;:].*\n(?:[ \t].*\n)*", re.IGNORECASE | re.MULTILINE)
+CARD_START_PATTERN = re.compile(r"BEGIN:VCARD", re.IGNORECASE)
+BLANK_LINE_PATTERN = re.compile(r"(?>\r\n|\r|\n)[ \t]*(?=[\r\n])")
+PROPERTY_NAME_PATTERN = re.compile(r"(?:[\w-]+\.)?(?P<name>[\w-]+)[;:]")
+USED_PROPERTY_NAMES = {"BEGIN", "END", "FN", "N", "TEL", "EMAIL", "NOTE"}
+
+Card = list[ContentLine]
 
 
 def is_vcard(text: str) -> bool:
@@ -18,15 +27,10 @@ def is_vcard(text: str) -> bool:
 
 
 def read_vcards(text: str) -> list[RawContact]:
-    cards_text = "".join(line for line in StringIO(text, newline=None) if not line.isspace())
-    if len(CARD_START_PATTERN.findall(cards_text)) > MAX_ROW_COUNT:
-        raise RowLimitError
+    enforce_row_limit(sum(1 for _ in CARD_START_PATTERN.finditer(text)))
     contacts: list[RawContact] = []
     try:
-        # allowQP joins the quoted-printable lines of vCard 2.1, which Android exports.
-        for card in vobject.readComponents(
-            PHOTO_PROPERTY_PATTERN.sub("", cards_text), allowQP=True
-        ):
+        for card in _iterate_cards(text):
             contacts.append(_convert_card(card, card_number=len(contacts) + 1))
     except (VObjectError, ValueError, LookupError) as error:
         message = translate(
@@ -37,21 +41,58 @@ def read_vcards(text: str) -> list[RawContact]:
     return contacts
 
 
-def _convert_card(card: Component, card_number: int) -> RawContact:
-    names = [*_get_values(card, "fn"), *_get_values(card, "n")]
+def _iterate_cards(text: str) -> Iterator[Card]:
+    # A vCard 2.1 can contain another one, which describes the contact's assistant.
+    open_cards: list[Card] = []
+    for line in _iterate_used_lines(text):
+        if line.name == "BEGIN":
+            open_cards.append([])
+        elif line.name == "END":
+            card = open_cards.pop()
+            if not open_cards:
+                yield card
+        elif len(open_cards[-1]) < MAX_COLUMN_COUNT:
+            open_cards[-1].append(line)
+        else:
+            raise ValueError(f"A card has more than {MAX_COLUMN_COUNT} values")
+    if open_cards:
+        raise ValueError("A card has no END line")
+
+
+def _iterate_used_lines(text: str) -> Iterator[ContentLine]:
+    # A blank line would end a folded value early.
+    stream = open_text(BLANK_LINE_PATTERN.sub("", text.lstrip()))
+    # allowQP joins the quoted-printable lines of vCard 2.1, which Android exports.
+    for line, _ in getLogicalLines(stream, allowQP=True):
+        name_match = PROPERTY_NAME_PATTERN.match(line)
+        # A line without a property name is parsed too, so that vobject reports it.
+        if name_match is None or name_match["name"].upper() in USED_PROPERTY_NAMES:
+            yield textLineToContentLine(line)
+
+
+def _convert_card(card: Card, card_number: int) -> RawContact:
+    names = _decode_values(card, "FN") or _decode_values(card, "N")
     return RawContact(
         row_number=card_number,
         name=names[0] if names else "",
-        phone_texts=_get_values(card, "tel"),
-        email_texts=_get_values(card, "email"),
-        note_texts=_get_values(card, "note"),
+        phone_texts=_decode_values(card, "TEL"),
+        email_texts=_decode_values(card, "EMAIL"),
+        note_texts=_decode_values(card, "NOTE"),
     )
 
 
-def _get_values(card: Component, property_name: str) -> list[str]:
-    lines = [line for line in card.contents.get(property_name, []) if isinstance(line, ContentLine)]
-    values = [str(line.value).strip() for line in lines if not _is_fax_number(line)]
-    return [value for value in values if value]
+def _decode_values(card: Card, property_name: str) -> list[str]:
+    lines = [line for line in card if line.name == property_name and not _is_fax_number(line)]
+    return [value for value in map(_decode_value, lines) if value]
+
+
+def _decode_value(line: ContentLine) -> str:
+    if line.name == "N":
+        NameBehavior.transformToNative(line)
+    else:
+        VCardTextBehavior.decode(line)
+    # Quoted-printable text can hold NUL, which PostgreSQL rejects.
+    return str(line.value).replace("\x00", "").strip()
 
 
 def _is_fax_number(line: ContentLine) -> bool:

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Mapping
+from functools import lru_cache
 from typing import TypeVar
 
 from slugify import slugify
@@ -80,6 +81,12 @@ def _normalize_label(text: str) -> str:
     """Return the words of text in lower-case ASCII, without digits or punctuation."""
     if not text or len(text) > MAX_LABEL_LENGTH:
         return ""
+    return _extract_ascii_words(text)
+
+
+# The interest and status columns repeat a few values on every row.
+@lru_cache(maxsize=256)
+def _extract_ascii_words(text: str) -> str:
     return " ".join(re.findall(r"[a-z]+", slugify(text)))
 
 

@@ -79,6 +79,35 @@ def test_import_reads_android_vcard_with_photo(agent_client):
     assert import_contacts(agent_client, vcard) == [("Ana Lima", "+5531988887777")]
 
 
+def test_import_unescapes_vcard_text(agent_client):
+    vcard = "BEGIN:VCARD\nFN:Lima\\, Ana\nTEL:31988887777\nNOTE:Sunny\\nQu\n iet\nEND:VCARD\n"
+
+    [lead] = import_leads(agent_client, vcard)
+
+    assert (lead["name"], lead["notes"]) == ("Lima, Ana", "Sunny\nQuiet")
+
+
+def test_import_drops_nul_from_quoted_printable_text(agent_client):
+    vcard = "BEGIN:VCARD\nFN;QUOTED-PRINTABLE:Ana=00\nTEL:31988887777\nEND:VCARD\n"
+
+    assert import_contacts(agent_client, vcard) == [("Ana", "+5531988887777")]
+
+
+def test_import_ignores_nested_vcard(agent_client):
+    assistant = "BEGIN:VCARD\nFN:Bia\nTEL:21977776666\nEND:VCARD"
+    vcard = f"BEGIN:VCARD\nFN:Ana\nAGENT:\n{assistant}\nTEL:31988887777\nEND:VCARD\n"
+
+    assert import_contacts(agent_client, vcard) == [("Ana", "+5531988887777")]
+
+
+def test_import_refuses_long_worksheet_before_loading_the_workbook(agent_client, monkeypatch):
+    monkeypatch.delattr("doorfolio.lead_import.workbooks.load_workbook")
+
+    response = post_lead_file(agent_client, build_workbook(Clients=[["Ana"]] * 21_000))
+
+    assert "up to 20,000 rows" in response.json()["fieldErrors"]["file"]
+
+
 @pytest.mark.parametrize(
     ("content", "expected_message"),
     [
