@@ -2,6 +2,8 @@
 
 import logging
 import struct
+from concurrent.futures import ThreadPoolExecutor
+from contextvars import copy_context
 from io import BytesIO
 from typing import BinaryIO
 
@@ -12,6 +14,8 @@ from doorfolio.i18n import translate
 
 MAX_MEGAPIXELS = 50
 MAX_LONG_EDGE = 1600
+# The most that JPEG allows. A taller PNG would cost more memory in row pointers than in pixels.
+MAX_SOURCE_EDGE = 65_535
 # Pillow's JPEG plugin also opens MPO, the multi-picture JPEG that many cameras write.
 ACCEPTED_FORMATS = ("JPEG", "PNG")
 TRANSPOSES_BY_ORIENTATION = {
@@ -24,10 +28,13 @@ TRANSPOSES_BY_ORIENTATION = {
     8: Image.Transpose.ROTATE_90,
 }
 
-# _check_pixel_count enforces a lower limit before decoding, with a message that names it.
+# _check_size enforces a lower limit before decoding, with a message that names it.
 Image.MAX_IMAGE_PIXELS = None
 
 logger = logging.getLogger(__name__)
+# A PNG or a progressive JPEG is held at full size while it is decoded: 200 MB or more at the limit.
+# A lock would not bound that, because the C allocator keeps freed memory for each thread.
+_decoding_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photo-decoding")
 
 
 class InvalidPhotoError(InvalidInputError):
@@ -38,7 +45,8 @@ class InvalidPhotoError(InvalidInputError):
 def decode_photo(source: BinaryIO) -> Image.Image:
     """Return an RGB image of at most MAX_LONG_EDGE pixels, or raise InvalidPhotoError."""
     try:
-        image = _load_reduced_image(source)
+        # The copied context carries the locale of the error messages.
+        image = _decoding_executor.submit(copy_context().run, _load_reduced_image, source).result()
     except UnidentifiedImageError as error:
         message = translate("That file isn't a photo we can read. Use a JPEG or PNG.")
         raise InvalidPhotoError(message) from error
@@ -53,21 +61,26 @@ def decode_photo(source: BinaryIO) -> Image.Image:
 
 def _load_reduced_image(source: BinaryIO) -> Image.Image:
     image: Image.Image = Image.open(source, formats=ACCEPTED_FORMATS)
-    _check_pixel_count(image)
+    _check_size(image)
     scale = min(1, MAX_LONG_EDGE / max(image.size))
     size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
     # A large JPEG is decoded at 1/2, 1/4 or 1/8 scale, which saves time and memory.
     image.draft(None, size)
+    if max(image.size) > 2 * MAX_LONG_EDGE:
+        # NEAREST is the only filter that needs no full-size copy for transparency or a palette.
+        image = image.resize((2 * size[0], 2 * size[1]), Image.Resampling.NEAREST)
     return _convert_to_resizable_mode(image).resize(size)
 
 
-def _check_pixel_count(image: Image.Image) -> None:
+def _check_size(image: Image.Image) -> None:
     if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
         raise InvalidPhotoError(
             translate(
                 "That photo is too large. The limit is {limit} megapixels.", limit=MAX_MEGAPIXELS
             )
         )
+    if max(image.size) > MAX_SOURCE_EDGE:
+        raise ValueError(f"size={image.size} has an edge above {MAX_SOURCE_EDGE} pixels")
 
 
 def _convert_to_resizable_mode(image: Image.Image) -> Image.Image:

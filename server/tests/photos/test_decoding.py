@@ -148,3 +148,15 @@ def test_photo_of_exactly_50_megapixels_is_accepted():
     content = encode_image(Image.new("L", (10_000, 5_000)))
 
     assert decode_content(content).size == (1600, 800)
+
+
+def test_png_taller_than_any_jpeg_is_refused():
+    content = encode_image(Image.new("L", (1, 65_536)), "PNG")
+
+    assert "Choose another one" in get_refusal_message(content)
+
+
+def test_large_transparent_png_gets_a_white_background():
+    image = decode_content(encode_image(Image.new("RGBA", (4000, 100)), "PNG"))
+
+    assert (image.size, image.getpixel((0, 0))) == ((1600, 40), (255, 255, 255))
