@@ -11,7 +11,8 @@ from doorfolio.models.base import get_current_time
 
 FILE_MODE = stat.S_IFREG | 0o644
 READ_SIZE_BYTES = 256 * 1024
-FASTEST_COMPRESSION_LEVEL = 1
+# Compressing a JPEG again takes most of an export's time and saves nothing.
+NO_COMPRESSION_LEVEL = 0
 
 
 def build_streamed_member(name: str, chunks: AsyncIterable[bytes]) -> AsyncMemberFile:
@@ -24,7 +25,7 @@ def build_file_member(path: Path) -> AsyncMemberFile:
 
 def build_bytes_member(name: str, content: bytes) -> AsyncMemberFile:
     # ZIP_AUTO switches to ZIP64 only if the photos take the archive past 4 GB.
-    method = ZIP_AUTO(len(content), FASTEST_COMPRESSION_LEVEL)
+    method = ZIP_AUTO(len(content), NO_COMPRESSION_LEVEL)
     return name, get_current_time(), FILE_MODE, method, _yield_once(content)
 
 
