@@ -1,5 +1,6 @@
 """Builds the ASGI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 from importlib.metadata import version
@@ -27,7 +28,10 @@ def create_production_app() -> FastAPI:
     """The factory that each worker of `doorfolio serve` calls."""
     settings = Settings()
     mail_sender = SmtpMailSender(settings.smtp_url, settings.mail_from)
-    return create_app(settings, mail_sender, with_job_timer=True)
+    app = create_app(settings, mail_sender, with_job_timer=True)
+    # Otherwise every full collection scans the imported modules and stalls all requests.
+    gc.freeze()
+    return app
 
 
 def create_app(
