@@ -29,11 +29,7 @@ it('shares an archive without photos by default', async () => {
 
 it('adds the photos when the agent chooses them', async () => {
   const app = await openExportScreen();
-  await fireEvent(
-    await screen.findByRole('switch', { name: 'Include photos' }),
-    'valueChange',
-    true
-  );
+  await fireEvent(await screen.findByLabelText('Include photos'), 'valueChange', true);
 
   expect(await exportArchive(app)).toContain('photos/');
 });

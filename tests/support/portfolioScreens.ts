@@ -22,7 +22,7 @@ export async function openPropertyDetails({ title }) {
 
 export async function togglePropertyActive({ title }, isActive) {
   await openTab('Explore');
-  const toggle = await screen.findByRole('switch', { name: `Active: ${title}` });
+  const toggle = await screen.findByLabelText(`Active: ${title}`);
   await fireEvent(toggle, 'valueChange', isActive);
 }
 
