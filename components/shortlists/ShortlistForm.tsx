@@ -10,12 +10,12 @@ import { usePropertiesByIds } from '../../hooks/usePropertiesByIds';
 import { useShortlistCreation } from '../../hooks/useShortlistCreation';
 import { useShortlistSharing } from '../../hooks/useShortlistSharing';
 import { useIsOnline } from '../../hooks/useSync';
+import { showFailureToast } from '../../services/toast';
 import type { Lead } from '../../utils/records';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { BottomBar } from '../common/BottomBar';
 import { DiscardChangesDialog } from '../common/DiscardChangesDialog';
-import { FormError } from '../common/FormError';
 import { Notice } from '../common/Notice';
 import { StackScreen } from '../common/StackScreen';
 import { ShortlistPropertyList } from './ShortlistPropertyList';
@@ -38,14 +38,16 @@ export function ShortlistForm({ lead }: { lead: Lead }): ReactElement {
     .map((property) => property.id);
   const discardGuard = useDiscardGuard(editedIds !== null);
 
-  const sendAction = useOnlineAction(async () => {
+  async function sendShortlist(): Promise<void> {
     const shortlist = await createShortlist(selectedIds);
     // The agent can leave during a slow request; the lead's detail then offers Resend.
     if (!navigation.isFocused()) return;
     discardGuard.allowLeaving();
     navigation.goBack();
     await shareShortlist(shortlist);
-  });
+  }
+
+  const sendAction = useOnlineAction(sendShortlist, { onError: showFailureToast });
 
   return (
     <StackScreen title={t('form.title')}>
@@ -56,11 +58,7 @@ export function ShortlistForm({ lead }: { lead: Lead }): ReactElement {
       />
       <BottomBar>
         <View className="flex-1 gap-2">
-          {isOnline ? (
-            <FormError message={sendAction.error?.message} />
-          ) : (
-            <Notice tone="warning" message={t('form.offline')} />
-          )}
+          {!isOnline && <Notice tone="warning" message={t('form.offline')} />}
           <AppText variant="small" color="muted" numberOfLines={1} className="text-center">
             {selectedIds.length > 0
               ? t('form.selection', { count: selectedIds.length, name: lead.name })

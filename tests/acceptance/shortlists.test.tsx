@@ -1,8 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createOfflineError } from '../../services/api/apiError';
-import * as syncRequests from '../../services/api/syncRequests';
 import { buildLead, buildProperty, buildShortlist } from '../support/builders';
+import { startServerProxy } from '../support/faultServers';
 import { pressButton, pressDialogButton } from '../support/interactions';
 import {
   fetchShortlists,
@@ -14,12 +13,15 @@ import {
 import { serverHttp } from '../support/testServer';
 
 describe('Shortlist form', () => {
-  async function renderShortlistForm(leadFields = {}) {
+  async function renderShortlistForm(leadFields = {}, services = {}) {
     const house = buildProperty({ title: 'Matching house', propertyType: 'house' });
     const flat = buildProperty({ title: 'Other flat' });
     const inactiveFlat = buildProperty({ title: 'Inactive flat', status: 'inactive' });
     const lead = buildLead({ propertyTypes: ['house'], ...leadFields });
-    const app = await renderLeadDetails(lead, { properties: [house, flat, inactiveFlat] });
+    const app = await renderLeadDetails(lead, {
+      properties: [house, flat, inactiveFlat],
+      services,
+    });
     await pressButton('Send shortlist');
     return { app, house, flat };
   }
@@ -81,14 +83,14 @@ describe('Shortlist form', () => {
     expect(await screen.findByText(/Creating the link needs a connection/)).toBeOnTheScreen();
   });
 
-  it('creates one shortlist when a failed request is retried', async () => {
-    const { app } = await renderShortlistForm();
-    const sendSpy = jest
-      .spyOn(syncRequests, 'sendOperation')
-      .mockRejectedValue(createOfflineError());
+  it('creates one shortlist when it is sent again after a lost response', async () => {
+    const proxy = await startServerProxy();
+    const { app } = await renderShortlistForm({}, { apiBaseUrl: proxy.url });
+    proxy.switches = { isResponseLost: true };
     await pressButton('Send by WhatsApp');
-    await screen.findByText(/Connect to the internet and try again/);
-    sendSpy.mockRestore();
+    await screen.findByText(/Creating the link needs a connection/);
+    await screen.findByRole('button', { name: 'Send by WhatsApp', busy: false });
+    proxy.switches = {};
 
     await pressButton('Send by WhatsApp');
 
