@@ -5,6 +5,7 @@ from doorfolio.errors import InvalidInputError
 from doorfolio.fields import MAX_NAME_LENGTH, MAX_NOTES_LENGTH, normalize_email
 from doorfolio.i18n import translate
 from doorfolio.models import Agent, Enquiry
+from doorfolio.models.base import get_current_time
 from doorfolio.phones import normalize_phone
 from doorfolio.schemas import UNSTORABLE_CHARACTER_PATTERN
 
@@ -18,11 +19,14 @@ def parse_enquiry(agent: Agent, submission: EnquirySubmission) -> Enquiry:
         email=normalize_email(submission.email),
         # A browser counts a line break as one character, and submits it as two.
         message=submission.message.replace("\r\n", "\n").strip(),
+        created_at=get_current_time(),
     )
     field_errors = _find_contact_errors(enquiry, submission)
-    if error := _find_text_error(enquiry.name, MAX_NAME_LENGTH, translate("Enter your name.")):
+    if not enquiry.name:
+        field_errors["name"] = translate("Enter your name.")
+    if error := _find_text_error(enquiry.name, MAX_NAME_LENGTH):
         field_errors["name"] = error
-    if error := _find_text_error(enquiry.message, MAX_NOTES_LENGTH, translate("Write a message.")):
+    if error := _find_text_error(enquiry.message, MAX_NOTES_LENGTH):
         field_errors["message"] = error
     if field_errors:
         raise InvalidInputError(field_errors)
@@ -41,9 +45,7 @@ def _find_contact_errors(enquiry: Enquiry, submission: EnquirySubmission) -> dic
     return field_errors
 
 
-def _find_text_error(text: str, max_length: int, empty_message: str) -> str | None:
-    if not text:
-        return empty_message
+def _find_text_error(text: str, max_length: int) -> str | None:
     if len(text) > max_length:
         return translate("Use at most {limit} characters.", limit=max_length)
     if UNSTORABLE_CHARACTER_PATTERN.search(text):

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from doorfolio.enquiries.lead_assignment import assign_lead
 from doorfolio.errors import InvalidInputError
 from doorfolio.i18n import translate
 from doorfolio.leads.schemas import LeadCreate, LeadUpdate
@@ -45,10 +46,21 @@ async def _cascade_deletion(operation: Operation, lead: Lead) -> None:
     """Keep the lead's visits, and delete its enquiries and shortlists."""
     session, agent = operation.session, operation.agent
     visits = await list_records(session, Visit, agent.id, Visit.lead_id == lead.id)
-    enquiries = await list_records(session, Enquiry, agent.id, Enquiry.lead_id == lead.id)
     shortlists = await list_records(session, Shortlist, agent.id, Shortlist.lead_id == lead.id)
     for visit in visits:
         visit.lead_id = None
     mark_changed(session, agent, *visits)
-    await writes.replace_with_tombstones(operation, *enquiries, *shortlists)
+    await writes.replace_with_tombstones(operation, *shortlists)
     release_quota(agent, Lead)
+    await _remove_enquiries(operation, lead)
+
+
+async def _remove_enquiries(operation: Operation, lead: Lead) -> None:
+    """An enquiry that arrived after an offline deletion is unseen, so it moves to another lead."""
+    session, agent = operation.session, operation.agent
+    enquiries = await list_records(session, Enquiry, agent.id, Enquiry.lead_id == lead.id)
+    for enquiry in sorted(enquiries, key=lambda enquiry: enquiry.created_at):
+        if enquiry.created_at > operation.edited_at:
+            await assign_lead(session, agent, enquiry)
+        else:
+            await writes.replace_with_tombstones(operation, enquiry)

@@ -9,6 +9,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, BaseModel, Field
 
+from doorfolio.enquiries.schemas import EnquirySubmission
 from doorfolio.models import ShortlistChoice, TransactionType
 
 TRANSACTION_FILTERS = {"sale": TransactionType.SALE, "rent": TransactionType.RENT}
@@ -19,13 +20,7 @@ def normalize_path_segment(text: str) -> str:
     return re.sub(r"[^a-z0-9-]", "", text.lower())
 
 
-def normalize_form_text(text: str) -> str:
-    """Convert a browser's CRLF line breaks, and drop NUL, which PostgreSQL cannot store."""
-    return text.replace("\r\n", "\n").replace("\0", "")
-
-
 PathSegment = Annotated[str, AfterValidator(normalize_path_segment)]
-FormText = Annotated[str, AfterValidator(normalize_form_text)]
 
 
 @dataclass(frozen=True)
@@ -51,13 +46,7 @@ class ProfileFilter:
         return f"?{urlencode(parameters)}" if parameters else ""
 
 
-class EnquiryForm(BaseModel):
-    """The fields as typed. submit_enquiry validates them."""
-
-    name: FormText = ""
-    phone: FormText = ""
-    email: FormText = ""
-    message: FormText = ""
+class EnquiryForm(EnquirySubmission):
     property_id: UUID | None = Field(default=None, alias="propertyId")
     honeypot: str = Field(default="", alias="website")
 

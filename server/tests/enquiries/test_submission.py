@@ -8,6 +8,7 @@ from tests.support.records import (
     create_enquiry,
     create_inactive_property,
     create_lead,
+    delete_record,
     patch_record,
 )
 from tests.support.sync import build_operation_headers, get_ids, get_latest_cursor, pull_page
@@ -128,6 +129,27 @@ def test_enquiry_keeps_property_deactivated_meanwhile(agent_client, database):
     assert enquiry["propertyId"] == property_id
 
 
+def test_enquiry_keeps_title_of_property_deleted_meanwhile(agent_client, database):
+    property_id = create_active_property(agent_client, title="Loft")["id"]
+    delete_record(agent_client, f"/properties/{property_id}")
+
+    enquiry = create_enquiry(agent_client, database, property_id=property_id)
+
+    assert (enquiry["propertyId"], enquiry["propertyTitle"]) == (None, "Loft")
+
+
+def test_enquiry_that_follows_an_offline_lead_deletion_gets_a_new_lead(agent_client, database):
+    lead = create_lead(agent_client, name="Deleted lead")
+    deletion_headers = build_operation_headers(hours=-1)
+    create_enquiry(agent_client, database, name="Márcia", phone=lead["phone"])
+    cursor = get_latest_cursor(agent_client)
+
+    delete_record(agent_client, f"/leads/{lead['id']}", deletion_headers)
+
+    [enquiry] = pull_page(agent_client, cursor)["enquiries"]
+    assert get_enquiry_lead(agent_client, enquiry)["name"] == "Márcia"
+
+
 def test_enquiry_drops_draft_property(agent_client, database):
     property_id = create_draft_property(agent_client)["id"]
 
@@ -147,7 +169,7 @@ def test_enquiry_drops_property_of_another_agent(agent_client, other_agent_clien
         ({"name": "Márcia\x00"}, {"name"}),
         ({"phone": ""}, {"phone"}),
         ({"message": "x" * 5001}, {"message"}),
-        ({"phone": "123", "email": "marcia@", "message": ""}, {"phone", "email", "message"}),
+        ({"phone": "123", "email": "marcia@", "name": ""}, {"phone", "email", "name"}),
     ],
 )
 def test_invalid_enquiry_reports_its_fields(agent_client, database, fields, expected_fields):

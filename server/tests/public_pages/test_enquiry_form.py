@@ -60,6 +60,12 @@ def test_enquiry_without_a_property_is_confirmed_on_the_profile(client, agent_cl
     assert get_texts(parse_page(response), "#enquiry h2") == ["Message sent"]
 
 
+def test_enquiry_without_a_message_is_saved(client, agent_client):
+    post_enquiry(client, message="")
+
+    assert [enquiry["message"] for enquiry in list_enquiries(agent_client)] == [""]
+
+
 def test_browser_line_breaks_are_stored_as_line_feeds(client, agent_client):
     post_enquiry(client, message="First\r\nSecond")
 

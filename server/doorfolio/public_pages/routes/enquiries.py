@@ -9,12 +9,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from doorfolio.database import open_transaction
 from doorfolio.dependencies import AppResources
-from doorfolio.enquiries.schemas import EnquirySubmission
 from doorfolio.enquiries.service import submit_enquiry
 from doorfolio.errors import ApiError
 from doorfolio.i18n import translate, use_locale
 from doorfolio.mail import try_send_mail
-from doorfolio.models import Agent, Enquiry
+from doorfolio.models import Agent
 from doorfolio.public_pages import queries, service
 from doorfolio.public_pages.enquiry_mail import build_enquiry_mail
 from doorfolio.public_pages.presenters import RELATIVE_BASE_URL
@@ -52,7 +51,8 @@ async def post_enquiry(
     with use_locale(agent.locale):
         try:
             await enforce_rate_limit(resources, ENQUIRY_RATE_LIMIT, client_address)
-            enquiry = await _save_enquiry(resources, agent, form)
+            async with open_transaction(resources.session_factory) as session:
+                enquiry = await submit_enquiry(session, agent.id, form)
         except ApiError as error:
             page = await _render_form_error(resources, agent_slug, property_slug, form, error)
             return build_error_response(request, page, error)
@@ -74,12 +74,6 @@ async def _find_property_slug(
         return None
     properties = await queries.list_properties_by_id(session, agent, [property_id])
     return properties[0].slug if properties else None
-
-
-async def _save_enquiry(resources: Resources, agent: Agent, form: EnquiryForm) -> Enquiry:
-    submission = EnquirySubmission(**form.model_dump(exclude={"honeypot"}))
-    async with open_transaction(resources.session_factory) as session:
-        return await submit_enquiry(session, agent.id, submission)
 
 
 async def _render_form_error(

@@ -55,7 +55,7 @@
       {% endcall %}
     </div>
     {% call(attributes) field("message", translate("Message")) %}
-    <textarea{{ attributes }} rows="3" required>{{ enquiry.values.message or suggested_message }}</textarea>
+    <textarea{{ attributes }} rows="3">{{ enquiry.values.message if enquiry.error_message else suggested_message }}</textarea>
     {% endcall %}
     {# Honeypot: only a bot fills in a hidden field. #}
     <div hidden><label>Website <input name="website" autocomplete="off"></label></div>
