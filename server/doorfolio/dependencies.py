@@ -11,7 +11,6 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from doorfolio.config import Settings
 from doorfolio.database import open_transaction
-from doorfolio.mail import MailSender
 from doorfolio.resources import Resources
 from doorfolio.storage import MediaStorage
 
@@ -29,10 +28,6 @@ async def get_storage(request: Request) -> MediaStorage:
     return (await get_resources(request)).storage
 
 
-async def get_mail_sender(request: Request) -> MailSender:
-    return (await get_resources(request)).mail_sender
-
-
 async def get_autocommit_engine(request: Request) -> AsyncEngine:
     return (await get_resources(request)).autocommit_engine
 
@@ -46,7 +41,6 @@ async def open_request_transaction(request: Request) -> AsyncIterator[AsyncSessi
 AppResources = Annotated[Resources, Depends(get_resources)]
 AppSettings = Annotated[Settings, Depends(get_settings)]
 AppStorage = Annotated[MediaStorage, Depends(get_storage)]
-AppMailSender = Annotated[MailSender, Depends(get_mail_sender)]
 AutocommitEngine = Annotated[AsyncEngine, Depends(get_autocommit_engine)]
 # scope="function" commits before the response is sent, so a failed commit never answers 2xx.
 DatabaseSession = Annotated[AsyncSession, Depends(open_request_transaction, scope="function")]

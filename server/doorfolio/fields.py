@@ -1,5 +1,6 @@
 """Field types that several request and response bodies share."""
 
+import re
 from datetime import UTC, datetime
 from decimal import Decimal
 from typing import Annotated, TypeVar
@@ -31,25 +32,28 @@ MAX_AREA = 10**9
 MIN_TIMESTAMP = datetime(2000, 1, 1, tzinfo=UTC)
 MAX_TIMESTAMP = datetime(2200, 1, 1, tzinfo=UTC)
 
+AGENT_SLUG_PATTERN = r"^[a-z0-9-]{3,40}$"
 CURRENCY_CODES = list_currencies()
 TIME_ZONE_NAMES = available_timezones()
 
-ItemT = TypeVar("ItemT")
+ValueT = TypeVar("ValueT")
 
 
 def normalize_email(text: str) -> str | None:
-    """Return text trimmed and in lower case, or None if it is not an e-mail address."""
+    """Return text trimmed and in lower-case ASCII, or None if it is not an e-mail address."""
     address = text.strip()
     # The email package decodes "=?" as an RFC 2047 encoded word, which would change the recipient.
     if len(address) > MAX_EMAIL_LENGTH or "=?" in address:
         return None
     try:
-        return validate_email(address, check_deliverability=False).normalized.lower()
+        # An accent before the "@" is a typing error, and most mail servers refuse it.
+        parts = validate_email(address, check_deliverability=False, allow_smtputf8=False)
     except EmailNotValidError:
         return None
+    return f"{parts.local_part}@{parts.ascii_domain}".lower()
 
 
-def remove_duplicates(items: list[ItemT]) -> list[ItemT]:
+def remove_duplicates(items: list[ValueT]) -> list[ValueT]:
     return list(dict.fromkeys(items))
 
 
@@ -58,6 +62,16 @@ def _validate_email_address(text: str) -> str:
     if address is None:
         raise ValueError(translate("Enter a valid e-mail address."))
     return address
+
+
+def _validate_agent_slug(slug: str) -> str:
+    if not re.fullmatch(AGENT_SLUG_PATTERN, slug):
+        raise ValueError(
+            translate(
+                "Use 3 to 40 lowercase letters, numbers or hyphens, with no spaces or accents."
+            )
+        )
+    return slug
 
 
 def _validate_country_code(country_code: str) -> str:
@@ -88,6 +102,14 @@ def _convert_to_utc(timestamp: datetime) -> datetime:
     return timestamp.astimezone(UTC)
 
 
+def _convert_null_to_empty_text(value: object) -> object:
+    return "" if value is None else value
+
+
+def _convert_blank_text_to_null(value: object) -> object:
+    return None if isinstance(value, str) and not value.strip() else value
+
+
 def _reject_text(value: object) -> object:
     """Refuse numeric text, which is ambiguous: "150.000" is 150 or 150000 by country."""
     if isinstance(value, str):
@@ -95,12 +117,20 @@ def _reject_text(value: object) -> object:
     return value
 
 
-AgentSlug = Annotated[str, StringConstraints(pattern=r"^[a-z0-9-]{3,40}$")]
+# A client may clear an optional field with either null or "".
+OptionalText = Annotated[ValueT, BeforeValidator(_convert_null_to_empty_text)]
+Nullable = Annotated[ValueT | None, BeforeValidator(_convert_blank_text_to_null)]
+
+AgentSlug = Annotated[
+    str,
+    AfterValidator(_validate_agent_slug),
+    WithJsonSchema({"type": "string", "pattern": AGENT_SLUG_PATTERN}),
+]
 PersonName = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_NAME_LENGTH)
 ]
-ShortText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=120)]
-Notes = Annotated[str, StringConstraints(max_length=MAX_NOTES_LENGTH)]
+ShortText = OptionalText[Annotated[str, StringConstraints(strip_whitespace=True, max_length=120)]]
+Notes = OptionalText[Annotated[str, StringConstraints(max_length=MAX_NOTES_LENGTH)]]
 # A service converts it to E.164, because that needs the agent's country.
 PhoneText = Annotated[str, StringConstraints(max_length=50)]
 EmailAddress = Annotated[

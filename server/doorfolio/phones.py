@@ -11,6 +11,7 @@ BRAZIL_CALLING_CODE = 55
 MEXICO_CALLING_CODE = 52
 BRAZIL_EIGHT_DIGIT_MOBILE = re.compile(r"(?P<area_code>\d{2})(?P<subscriber>[6-9]\d{7})")
 MEXICO_PREFIXED_MOBILE = re.compile(r"1(?P<national_number>\d{10})")
+TRAILING_LABEL_PATTERN = re.compile(r"(?<=\d)\D+$")
 
 
 def normalize_phone(text: str, country_code: str) -> str | None:
@@ -18,8 +19,12 @@ def normalize_phone(text: str, country_code: str) -> str | None:
 
     country_code is the ISO 3166 region assumed for a number without a calling code.
     """
+    # phonenumbers reads letters, such as those of "(WhatsApp)", as keypad digits.
+    unlabeled_text = TRAILING_LABEL_PATTERN.sub("", " ".join(text.split()))
+    if phonenumbers.is_alpha_number(unlabeled_text):
+        return None
     try:
-        number = phonenumbers.parse(text, country_code)
+        number = phonenumbers.parse(unlabeled_text, country_code)
     except phonenumbers.NumberParseException:
         return None
     _convert_legacy_mobile(number)

@@ -1,5 +1,6 @@
 """Turns Pydantic errors into field messages. Pydantic's own are technical and may quote input."""
 
+import re
 from collections.abc import Sequence
 
 from pydantic_core import ErrorDetails
@@ -52,9 +53,33 @@ def _describe_error(error: ErrorDetails) -> str:
             return translate("Use at most {limit} decimal places.", limit=limit)
         case "decimal_max_digits" | "decimal_whole_digits", _:
             return translate("This number is too large.")
-        case "int_type" | "int_parsing" | "int_from_float", _:
+        case "enum", {"expected": quoted_values}:
+            values = ", ".join(re.findall(r"'([^']+)'", quoted_values))
+            return translate("Use one of these values: {values}.", values=values)
+        case _:
+            return _describe_wrong_type(error["type"])
+
+
+def _describe_wrong_type(error_type: str) -> str:
+    """Pydantic starts error_type with the expected type, as in int_type and int_parsing."""
+    match error_type.partition("_")[0]:
+        case "int":
             return translate("Enter a whole number.")
-        case "decimal_type" | "decimal_parsing" | "float_type" | "finite_number", _:
+        case "decimal" | "float" | "finite":
             return translate("Enter a number.")
+        case "string":
+            return translate("Send this value as text.")
+        case "bool":
+            return translate("Use true or false.")
+        case "list":
+            return translate("Send this value as a list.")
+        case "uuid":
+            return translate("Send this value as a UUID.")
+        case "date":
+            return translate("Enter a date such as 2030-03-10.")
+        case "datetime" | "timezone":
+            return translate("Enter a time with its UTC offset, such as 2030-03-10T10:00-03:00.")
+        case "json" | "model":
+            return translate("Send a valid JSON object, with the content type application/json.")
         case _:
             return translate("This value isn't valid.")

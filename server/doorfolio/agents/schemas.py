@@ -1,27 +1,43 @@
+import re
 from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import MISSING, StringConstraints
+from pydantic import MISSING, AfterValidator, StringConstraints, WithJsonSchema
 
 from doorfolio.fields import (
     AgentSlug,
     CountryCode,
     CurrencyCode,
     LocaleTag,
+    OptionalText,
     PersonName,
     PhoneText,
     ShortText,
     TimeZoneName,
 )
+from doorfolio.i18n import translate
 from doorfolio.media.keys import build_media_url
 from doorfolio.models import Agent, Language, PlanTier, ThemeMode
 from doorfolio.plans.service import get_effective_plan
 from doorfolio.schemas import RequestModel, ResponseModel
 from doorfolio.urls import build_profile_url
 
-Bio = Annotated[str, StringConstraints(max_length=500)]
-HexColor = Annotated[str, StringConstraints(pattern=r"^#[0-9A-Fa-f]{6}$")]
+HEX_COLOR_PATTERN = r"^#[0-9A-Fa-f]{6}$"
+
+
+def _normalize_hex_color(color: str) -> str:
+    if not re.fullmatch(HEX_COLOR_PATTERN, color):
+        raise ValueError(translate("Enter a colour as #RRGGBB, such as #1E6B52."))
+    return color.upper()
+
+
+Bio = OptionalText[Annotated[str, StringConstraints(max_length=500)]]
+HexColor = Annotated[
+    str,
+    AfterValidator(_normalize_hex_color),
+    WithJsonSchema({"type": "string", "pattern": HEX_COLOR_PATTERN}),
+]
 
 
 class ThemeUpdate(RequestModel):

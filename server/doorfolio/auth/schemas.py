@@ -1,11 +1,13 @@
-from typing import Annotated
+from typing import Annotated, Self
 
+from babel.numbers import get_territory_currencies
 from pydantic import (
     AfterValidator,
     Field,
     ValidationError,
     ValidatorFunctionWrapHandler,
     field_validator,
+    model_validator,
 )
 
 from doorfolio.agents.schemas import AgentResponse
@@ -46,6 +48,12 @@ class SignUpRequest(RequestModel):
             return validate(value)
         except ValidationError:
             return None
+
+    @model_validator(mode="after")
+    def apply_default_currency(self) -> Self:
+        if self.currency is None and self.country_code is not None:
+            self.currency = next(iter(get_territory_currencies(self.country_code)), None)
+        return self
 
 
 class SignInRequest(RequestModel):

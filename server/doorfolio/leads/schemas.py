@@ -9,6 +9,7 @@ from doorfolio.fields import (
     EmailAddress,
     IdList,
     Notes,
+    Nullable,
     PersonName,
     PhoneText,
     Price,
@@ -23,22 +24,30 @@ from doorfolio.sync.writes import RecordCreate
 
 MAX_PREFERENCE_COUNT = 50
 
+
+def _remove_empty_names(names: list[str]) -> list[str]:
+    return [name for name in names if name]
+
+
 PropertyTypes = Annotated[
     list[PropertyType], Field(max_length=MAX_PREFERENCE_COUNT), AfterValidator(remove_duplicates)
 ]
 Neighbourhoods = Annotated[
-    list[ShortText], Field(max_length=MAX_PREFERENCE_COUNT), AfterValidator(remove_duplicates)
+    list[ShortText],
+    Field(max_length=MAX_PREFERENCE_COUNT),
+    AfterValidator(_remove_empty_names),
+    AfterValidator(remove_duplicates),
 ]
 
 
 class LeadFields(RequestModel):
     phone: PhoneText | MISSING | None = MISSING
-    email: EmailAddress | MISSING | None = MISSING
+    email: Nullable[EmailAddress] | MISSING = MISSING
     interest: LeadInterest | MISSING = MISSING
     status: LeadStatus | MISSING = MISSING
     property_ids: IdList | MISSING = MISSING
     notes: Notes | MISSING = MISSING
-    follow_up_on: date | MISSING | None = MISSING
+    follow_up_on: Nullable[date] | MISSING = MISSING
     purchase_budget: Price | MISSING | None = MISSING
     rent_budget: Price | MISSING | None = MISSING
     property_types: PropertyTypes | MISSING = MISSING

@@ -4,7 +4,16 @@ from uuid import UUID
 
 from pydantic import MISSING, StrictBool, StringConstraints
 
-from doorfolio.fields import Area, CurrencyCode, DecimalNumber, IdList, Price, RoomCount, ShortText
+from doorfolio.fields import (
+    Area,
+    CurrencyCode,
+    DecimalNumber,
+    IdList,
+    OptionalText,
+    Price,
+    RoomCount,
+    ShortText,
+)
 from doorfolio.media.keys import build_media_url
 from doorfolio.models import Agent, Photo, Property, PropertyStatus, PropertyType, TransactionType
 from doorfolio.schemas import RequestModel, ResponseModel
@@ -13,7 +22,7 @@ from doorfolio.sync.writes import RecordCreate
 from doorfolio.urls import build_property_url
 
 Title = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=80)]
-Description = Annotated[str, StringConstraints(max_length=2000)]
+Description = OptionalText[Annotated[str, StringConstraints(max_length=2000)]]
 
 
 class AddressUpdate(RequestModel):

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import MISSING, Field
 
-from doorfolio.fields import Notes, Timestamp
+from doorfolio.fields import Notes, Nullable, Timestamp
 from doorfolio.models import VisitStatus
 from doorfolio.schemas import RequestModel, ResponseModel
 from doorfolio.sync.pagination import Page
@@ -14,7 +14,7 @@ DurationMinutes = Annotated[int, Field(strict=True, ge=15, le=480)]
 
 
 class VisitFields(RequestModel):
-    lead_id: UUID | MISSING | None = MISSING
+    lead_id: Nullable[UUID] | MISSING = MISSING
     status: VisitStatus | MISSING = MISSING
     notes: Notes | MISSING = MISSING
 

@@ -38,6 +38,10 @@ def test_sign_up_uses_defaults_for_unknown_device_values(client):
     assert (agent["countryCode"], agent["currency"], agent["timeZone"]) == ("US", "EUR", "UTC")
 
 
+def test_sign_up_without_a_currency_uses_that_of_the_country(client):
+    assert post_sign_up(client, countryCode="BR").json()["agent"]["currency"] == "BRL"
+
+
 def test_sign_up_stores_an_argon2id_hash(client, database):
     post_sign_up(client)
 
@@ -50,6 +54,7 @@ def test_sign_up_stores_an_argon2id_hash(client, database):
         ("name", "   "),
         ("email", "ana.example.com"),
         ("email", "=?utf-8?q?other?=@example.com"),
+        ("email", "joão@example.com"),
         ("password", "7-chars"),
         ("slug", "ab"),
         ("slug", "Ana Souza"),
