@@ -1,5 +1,6 @@
-import orderBy from 'lodash/orderBy';
-
 export function sortNewestFirst<T extends { createdAt: string }>(records: readonly T[]): T[] {
-  return orderBy(records, (record) => Date.parse(record.createdAt), 'desc');
+  return records
+    .map((record) => ({ record, createdAtMs: Date.parse(record.createdAt) }))
+    .sort((first, second) => second.createdAtMs - first.createdAtMs)
+    .map(({ record }) => record);
 }

@@ -4,7 +4,16 @@ import { addDays } from 'date-fns/addDays';
 
 import { buildNewAgent } from '../../dev/memoryServer/newAgent';
 import type { Operation } from '../../utils/operations';
-import type { Agent, Enquiry, Lead, Photo, Property, Shortlist, Visit } from '../../utils/records';
+import type {
+  Address,
+  Agent,
+  Enquiry,
+  Lead,
+  Photo,
+  Property,
+  Shortlist,
+  Visit,
+} from '../../utils/records';
 
 const AGENT_ID = '00000000-0000-4000-8000-000000000001';
 const TIMESTAMP = '2026-01-01T12:00:00.000Z';
@@ -13,7 +22,7 @@ function buildRecordBase() {
   return { id: randomUUID(), agentId: AGENT_ID, createdAt: TIMESTAMP, updatedAt: TIMESTAMP };
 }
 
-export function buildAgent(fields = {}): Agent {
+export function buildAgent(fields: Partial<Agent> = {}): Agent {
   return {
     ...buildNewAgent({ name: 'Ana Souza', email: 'ana@example.com', slug: 'ana-souza' }),
     id: AGENT_ID,
@@ -23,7 +32,7 @@ export function buildAgent(fields = {}): Agent {
   };
 }
 
-export function buildPhoto(fields = {}): Photo {
+export function buildPhoto(fields: Partial<Photo> = {}): Photo {
   const id = randomUUID();
   const storageKey = `${id.replaceAll('-', '')}.jpg`;
   return {
@@ -38,8 +47,13 @@ export function buildPhoto(fields = {}): Photo {
   };
 }
 
-export function buildProperty({ address = {}, ...fields } = {}): Property {
-  const transaction = 'transaction' in fields ? fields.transaction : 'sale';
+type PropertyFields = Partial<Omit<Property, 'address'> & { address: Partial<Address> }>;
+
+export function buildProperty({
+  address,
+  transaction = 'sale',
+  ...fields
+}: PropertyFields = {}): Property {
   return {
     ...buildRecordBase(),
     slug: 'garden-flat-k3f9',
@@ -48,8 +62,8 @@ export function buildProperty({ address = {}, ...fields } = {}): Property {
     description: '',
     propertyType: 'apartment',
     transaction,
-    salePrice: ['sale', 'both'].includes(transaction) ? 500_000 : null,
-    rentPrice: ['rent', 'both'].includes(transaction) ? 2500 : null,
+    salePrice: transaction === 'sale' || transaction === 'both' ? 500_000 : null,
+    rentPrice: transaction === 'rent' || transaction === 'both' ? 2500 : null,
     currency: 'BRL',
     areaM2: 80,
     bedrooms: 2,
@@ -72,7 +86,7 @@ export function buildProperty({ address = {}, ...fields } = {}): Property {
   };
 }
 
-export function buildLead(fields = {}): Lead {
+export function buildLead(fields: Partial<Lead> = {}): Lead {
   return {
     ...buildRecordBase(),
     name: 'João Conceição',
@@ -92,7 +106,7 @@ export function buildLead(fields = {}): Lead {
   };
 }
 
-export function buildVisit(fields = {}): Visit {
+export function buildVisit(fields: Partial<Visit> = {}): Visit {
   return {
     ...buildRecordBase(),
     propertyId: randomUUID(),
@@ -106,7 +120,7 @@ export function buildVisit(fields = {}): Visit {
   };
 }
 
-export function buildEnquiry(fields = {}): Enquiry {
+export function buildEnquiry(fields: Partial<Enquiry> = {}): Enquiry {
   return {
     ...buildRecordBase(),
     leadId: randomUUID(),
@@ -121,7 +135,7 @@ export function buildEnquiry(fields = {}): Enquiry {
   };
 }
 
-export function buildShortlist(fields = {}): Shortlist {
+export function buildShortlist(fields: Partial<Shortlist> = {}): Shortlist {
   return {
     ...buildRecordBase(),
     leadId: randomUUID(),
@@ -133,7 +147,7 @@ export function buildShortlist(fields = {}): Shortlist {
   };
 }
 
-export function buildOperation(fields = {}): Operation {
+export function buildOperation(fields: Partial<Operation> = {}): Operation {
   return {
     id: randomUUID(),
     kind: 'update',
