@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { ApiError, convertToApiError, createOfflineError } from '../services/api/apiError';
 import { useAppData } from './useAppData';
@@ -10,7 +10,6 @@ export interface OnlineAction<Arguments extends unknown[]> {
   isRunning: boolean;
   /** The last run's failure. A plan limit opens the Upgrade prompt instead. */
   error: ApiError | null;
-  clearError: () => void;
 }
 
 /** Wraps an action that needs a connection and is never queued, such as signing in. */
@@ -59,7 +58,5 @@ export function useOnlineAction<Arguments extends unknown[]>(
     }
   });
 
-  const clearError = useCallback(() => setError(null), []);
-
-  return { run, isRunning, error, clearError };
+  return { run, isRunning, error };
 }

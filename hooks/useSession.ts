@@ -15,10 +15,6 @@ export function useSessionStatus(): SessionState['status'] {
   return useSessionState((state) => state.status);
 }
 
-export function useSessionToken(): string | null {
-  return useSessionState((state) => state.account?.token ?? null);
-}
-
 export function useExpiredAccount(): ExpiredAccount | null {
   return useSessionState((state) => state.expiredAccount);
 }

@@ -1,5 +1,6 @@
 import type { DoorfolioApi } from '../services/api/generated';
 import { fetchChanges, getRecordWrites } from '../services/api/syncRequests';
+import { REQUEST_TIMEOUT_MS } from '../services/api/timeouts';
 import type { AccountChanges } from '../services/database/accountRows';
 import type { AccountCache, CacheState } from '../stores/accountCache';
 import type { RecordMaps, RecordWrite } from '../utils/recordMaps';
@@ -42,7 +43,12 @@ export async function pullChanges(context: PullContext): Promise<void> {
 }
 
 async function fetchPage(context: PullContext, previous: SyncState | undefined): Promise<Page> {
+  const sentAtMs = context.getCurrentTime().getTime();
   const response = await fetchChanges(context.api, previous?.cursor);
+  const receivedAtMs = context.getCurrentTime().getTime();
+  // A request outlasts its timeout only if the app was suspended, and serverTime is then stale.
+  const wasSuspended = receivedAtMs - sentAtMs > REQUEST_TIMEOUT_MS;
+  const measuredOffsetMs = Date.parse(response.serverTime) - receivedAtMs;
   const wasCacheComplete = !response.reset && (previous?.isCacheComplete ?? false);
   return {
     recordWrites: getRecordWrites(response),
@@ -51,7 +57,7 @@ async function fetchPage(context: PullContext, previous: SyncState | undefined):
     syncState: {
       cursor: response.nextCursor,
       isCacheComplete: wasCacheComplete || !response.hasMore,
-      clockOffsetMs: Date.parse(response.serverTime) - context.getCurrentTime().getTime(),
+      clockOffsetMs: wasSuspended ? (previous?.clockOffsetMs ?? 0) : measuredOffsetMs,
       publicBaseUrl: response.publicBaseUrl,
     },
   };

@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 
+import { selectSyncState } from '../../sync/syncState';
 import { createAccount } from '../support/accounts';
 import { buildLead } from '../support/builders';
 import { holdResponses, isPullRequest, startServerProxy } from '../support/faultServers';
@@ -49,6 +50,21 @@ it('keeps the second offline edit when the clock moved back after the first', as
   await device.goOnline();
 
   expect(device.listRecords('lead')).toMatchObject([{ notes: 'Second' }]);
+});
+
+it('takes no clock offset from a pull during which the app was suspended', async () => {
+  const proxy = await startServerProxy();
+  const { device } = await createAccountWithDevice({ services: { apiBaseUrl: proxy.url } });
+  const { clockOffsetMs } = selectSyncState(device.account.cache.getState());
+  const releaseResponses = holdResponses(proxy, isPullRequest);
+  const cycle = device.sync();
+  await proxy.waitForDelayedRequest();
+
+  device.services.setCurrentTime(addDays(new Date(), 1));
+  releaseResponses();
+  await cycle;
+
+  expect(selectSyncState(device.account.cache.getState())).toMatchObject({ clockOffsetMs });
 });
 
 it('drops an offline edit of a record that another device deleted', async () => {
