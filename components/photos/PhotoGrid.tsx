@@ -1,12 +1,14 @@
 import without from 'lodash/without';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import Sortable, { type SortableGridProps } from 'react-native-sortables';
 
 import type { FormPhoto } from '../../hooks/usePropertyFormPhotos';
 import { PhotoOptionsSheet } from './PhotoOptionsSheet';
-import { PhotoTile } from './PhotoTile';
+import { DRAG_DELAY_MS, PhotoTile } from './PhotoTile';
 
-const COLUMN_COUNT = 3;
+/** In a narrower window, the Remove button would cover the center of a three-column tile. */
+const THREE_COLUMN_MIN_WIDTH = 360;
 const TILE_GAP = 8;
 
 export interface PhotoGridProps {
@@ -23,6 +25,7 @@ export function PhotoGrid({
   onChange,
   onRetry,
 }: PhotoGridProps): ReactElement {
+  const { width } = useWindowDimensions();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const photoIds = photos.map(({ id }) => id);
 
@@ -41,7 +44,8 @@ export function PhotoGrid({
     <>
       <Sortable.Grid
         data={photos}
-        columns={COLUMN_COUNT}
+        columns={width >= THREE_COLUMN_MIN_WIDTH ? 3 : 2}
+        dragActivationDelay={DRAG_DELAY_MS}
         rowGap={TILE_GAP}
         columnGap={TILE_GAP}
         scrollableRef={scrollViewRef}

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import noop from 'lodash/noop';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -10,7 +11,11 @@ import { BrandGradient } from '../common/BrandGradient';
 import { Icon } from '../common/Icon';
 import { ProgressBar } from '../common/ProgressBar';
 
+export const DRAG_DELAY_MS = 300;
 const CROSSFADE_DURATION_MS = 150;
+
+/** A hold starts a drag. Handling it as a long press stops its release from calling onPress. */
+const TAP_ONLY_PROPS = { delayLongPress: DRAG_DELAY_MS, onLongPress: noop };
 
 interface PhotoTileProps {
   photo: FormPhoto;
@@ -37,6 +42,7 @@ export function PhotoTile({
         role="button"
         aria-label={hasFailed ? t('photos.retry', { position }) : t('photos.name', { position })}
         aria-valuetext={t(`photos.uploadState.${photo.uploadState}`)}
+        {...TAP_ONLY_PROPS}
         onPress={hasFailed ? onRetry : onPress}
         className="flex-1 overflow-hidden rounded-xl bg-subtle active:opacity-70">
         <Image source={photo.uri} transition={CROSSFADE_DURATION_MS} className="flex-1" />
@@ -49,6 +55,7 @@ export function PhotoTile({
       <Pressable
         role="button"
         aria-label={t('photos.remove', { position })}
+        {...TAP_ONLY_PROPS}
         onPress={onRemove}
         className="absolute right-0 top-0 size-11 items-end p-1.5 active:opacity-70">
         <View className="size-6 items-center justify-center rounded-full bg-black/60">

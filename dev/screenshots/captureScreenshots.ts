@@ -1,11 +1,11 @@
 // Usage: npm run capture:screenshots -- [NAME...] [--width 320] [--language es] [--font-scale 1.4]
 import '../../locales/i18n';
 
-import { changeLanguage } from 'i18next';
 import { mkdir, readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
+import { changeLanguage } from 'i18next';
 import { z } from 'zod';
 
 import { LANGUAGES } from '../../utils/languages';

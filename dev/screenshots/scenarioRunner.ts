@@ -1,6 +1,6 @@
-import { t } from 'i18next';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { t } from 'i18next';
 import type { Browser, Page } from 'playwright-core';
 
 import type { FakeDeviceServices } from '../fakes/fakeDeviceServices';

@@ -19,7 +19,7 @@ export const propertyForm: typeof english = {
   },
   fields: {
     title: 'Título',
-    titlePlaceholder: 'Casa luminosa junto al parque',
+    titlePlaceholder: 'Casa junto al parque',
     propertyType: 'Tipo de propiedad',
     transaction: 'Tipo de operación',
     salePrice: 'Precio de venta',

@@ -19,7 +19,7 @@ export const propertyForm: typeof english = {
   },
   fields: {
     title: 'Título',
-    titlePlaceholder: 'Apartamento perto do parque',
+    titlePlaceholder: 'Casa perto do parque',
     propertyType: 'Tipo de imóvel',
     transaction: 'Tipo de negócio',
     salePrice: 'Preço de venda',
