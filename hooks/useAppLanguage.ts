@@ -2,8 +2,8 @@ import { changeLanguage } from 'i18next';
 import { useLayoutEffect } from 'react';
 
 import { findNearestLanguage } from '../utils/languages';
+import { useSignedInAgent } from './account/useSession';
 import { useServices } from './useServices';
-import { useSignedInAgent } from './useSession';
 
 /** Keeps the app in the agent's language, or in the device's while nobody is signed in. */
 export function useAppLanguage(): void {

@@ -1,4 +1,4 @@
-import { getFormatLocale } from '../utils/formatLocale';
+import { getFormatLocale } from '../utils/languages';
 import { useAgent } from './useRecords';
 
 /** Returns the locale for money, numbers and dates: the agent's language and country. */

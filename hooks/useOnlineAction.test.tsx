@@ -2,8 +2,8 @@ import { act } from '@testing-library/react-native';
 
 import { ApiError } from '../services/api/apiError';
 import { renderAccountHook } from '../tests/support/renderAccountHook';
+import { useUpgradePrompt } from './account/usePlan';
 import { useOnlineAction } from './useOnlineAction';
-import { useUpgradePrompt } from './useUpgradePrompt';
 
 function renderAction(action) {
   return renderAccountHook(() => ({

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { Operation } from '../utils/operations';
+import type { Operation } from '../utils/outbox/operations';
 import { useRecord } from './useRecords';
 
 /** Returns the function that opens the form in which `operation` can be corrected, if any. */

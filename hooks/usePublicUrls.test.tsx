@@ -3,8 +3,7 @@ import { act } from '@testing-library/react-native';
 import { buildProperty } from '../tests/support/builders';
 import { renderAccountHook } from '../tests/support/renderAccountHook';
 import { serverHttp } from '../tests/support/testServer';
-import { useMediaUrl } from './useMediaUrl';
-import { usePublicUrls } from './usePublicUrls';
+import { useMediaUrl, usePublicUrls } from './usePublicUrls';
 import { useRecords } from './useRecords';
 import { useSyncActions } from './useSync';
 

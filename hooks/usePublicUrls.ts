@@ -1,10 +1,17 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { selectSyncState } from '../sync/syncState';
-import { buildProfileUrl, buildPropertyUrl, buildShortlistUrl } from '../utils/publicUrls';
+import {
+  buildMediaUrl,
+  buildProfileUrl,
+  buildPropertyUrl,
+  buildShortlistUrl,
+  type MediaWidth,
+} from '../utils/publicUrls';
 import { getAgent } from '../utils/recordMaps';
 import type { Property, Shortlist } from '../utils/records';
 import { useCacheState } from './useAppData';
+import { useServices } from './useServices';
 
 interface PublicUrls {
   baseUrl: string;
@@ -29,5 +36,14 @@ export function usePublicUrls(): PublicUrls {
       getShortlistUrl: ({ token }) => buildShortlistUrl(baseUrl, token),
     }),
     [baseUrl, agentSlug]
+  );
+}
+
+/** A cached `url` goes stale when the server's address changes, so images use the storage key. */
+export function useMediaUrl(): (storageKey: string, width?: MediaWidth) => string {
+  const { apiBaseUrl } = useServices();
+  return useCallback(
+    (storageKey, width) => buildMediaUrl(apiBaseUrl, storageKey, width),
+    [apiBaseUrl]
   );
 }

@@ -2,8 +2,7 @@ import { act } from '@testing-library/react-native';
 
 import { buildLead } from '../tests/support/builders';
 import { renderAccountHook } from '../tests/support/renderAccountHook';
-import { useRecordActions } from './useRecordActions';
-import { useAgent, useRecord, useRecords } from './useRecords';
+import { useAgent, useRecord, useRecordActions, useRecords } from './useRecords';
 import { useSyncActions } from './useSync';
 
 it('does not render the readers of other records when a lead is edited and synced', async () => {

@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
 
+import type { RecordActions } from '../sync/recordActions';
 import { selectSyncState } from '../sync/syncState';
 import { getAgent } from '../utils/recordMaps';
-import type { Agent, RecordOf, RecordType } from '../utils/records';
-import { useCacheState } from './useAppData';
+import type { Agent, Property, RecordOf, RecordType } from '../utils/records';
+import { useAccount, useCacheState } from './useAppData';
 import { useIsOnline } from './useSync';
 
 // These hooks include pending edits. A record keeps its identity until its content changes.
@@ -36,4 +37,14 @@ export function useIsFirstSyncPending(): boolean {
   const isCacheComplete = useCacheState((state) => selectSyncState(state)?.isCacheComplete);
   const isOnline = useIsOnline();
   return isOnline && !isCacheComplete;
+}
+
+/** Returns the properties in the order of `propertyIds`, omitting those not on this device. */
+export function usePropertiesByIds(propertyIds: readonly string[]): Property[] {
+  const propertiesById = useRecordMap('property');
+  return propertyIds.flatMap((propertyId) => propertiesById.get(propertyId) ?? []);
+}
+
+export function useRecordActions(): RecordActions {
+  return useAccount().recordActions;
 }

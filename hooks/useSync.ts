@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 
 import { showErrorToast } from '../services/toast';
 import { selectIsOnline } from '../stores/connectionStore';
-import { getRecordOperations, isRefused } from '../utils/operations';
 import { selectUnsyncedCount } from '../sync/photoQueueState';
+import { getRecordOperations, isRefused } from '../utils/outbox/operations';
 import { useAccount, useAppData, useCacheState } from './useAppData';
 
 type RecordSyncStatus = 'synced' | 'pending' | 'refused';

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import { useMemo } from 'react';
 
 import { showFailureToast } from '../services/toast';
-import { findBlockingRefusal, isRefused, type Operation } from '../utils/operations';
+import { findBlockingRefusal, isRefused, type Operation } from '../utils/outbox/operations';
 import { useAccount, useCacheState } from './useAppData';
 
 interface UnsyncedChanges {

@@ -5,10 +5,10 @@ import type { ReactElement } from 'react';
 
 import { UpgradeDialog } from '../components/plan/UpgradeDialog';
 import { OfflineBannerLayout } from '../components/sync/OfflineBannerLayout';
+import { useSessionStatus } from '../hooks/account/useSession';
+import { useShareEventDelivery } from '../hooks/properties/useShareEvents';
 import { useAppFonts } from '../hooks/useAppFonts';
 import { useAppLanguage } from '../hooks/useAppLanguage';
-import { useSessionStatus } from '../hooks/useSession';
-import { useShareEventDelivery } from '../hooks/useShareEvents';
 import { SignedInStack, SignedOutStack } from './StackNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
 

@@ -8,10 +8,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components/common/Icon';
 import { FONT_FAMILIES } from '../constants/theme';
+import { useUnreadEnquiryCount } from '../hooks/leads/useEnquiries';
+import { usePropertyFormRestoration } from '../hooks/properties/usePropertyFormSnapshot';
 import { useColorTokens } from '../hooks/useColorTokens';
-import { usePropertyFormRestoration } from '../hooks/usePropertyFormSnapshot';
-import { useReminders } from '../hooks/useReminders';
-import { useUnreadEnquiryCount } from '../hooks/useUnreadEnquiries';
+import { useReminders } from '../hooks/visits/useReminders';
 import { VisitCalendarScreen } from '../screens/calendar/VisitCalendarScreen';
 import { LeadListScreen } from '../screens/leads/LeadListScreen';
 import { AgentProfileScreen } from '../screens/profile/AgentProfileScreen';

@@ -5,9 +5,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AccountChanges, AccountSnapshot } from '../services/database/accountRows';
 import type { LocalDatabase } from '../services/database/localDatabase';
-import { getDisplayedRecords } from '../utils/displayedRecords';
-import type { Operation } from '../utils/operations';
-import { applyOutboxChanges } from '../utils/outboxChanges';
+import { getDisplayedRecords } from '../utils/outbox/displayedRecords';
+import type { Operation } from '../utils/outbox/operations';
+import { applyOutboxChanges } from '../utils/outbox/outboxChanges';
 import { applyRecordWrites, EMPTY_RECORD_MAPS, type RecordMaps } from '../utils/recordMaps';
 
 export interface CacheState {

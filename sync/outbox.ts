@@ -1,8 +1,12 @@
 import type { DeviceServices } from '../services/device/deviceServices';
 import type { AccountCache, CacheState } from '../stores/accountCache';
-import { isRefused, type Operation } from '../utils/operations';
-import { clearRefusal, planDiscard, planEnqueue, type OutboxChanges } from '../utils/outboxChanges';
-import { getRecordName } from '../utils/recordNames';
+import { getRecordName, isRefused, type Operation } from '../utils/outbox/operations';
+import {
+  clearRefusal,
+  planDiscard,
+  planEnqueue,
+  type OutboxChanges,
+} from '../utils/outbox/outboxChanges';
 import type { SyncEngine } from './syncEngine';
 import { selectSyncState } from './syncState';
 

@@ -3,7 +3,11 @@ import { t } from 'i18next';
 import { createStore } from 'zustand/vanilla';
 
 import { ApiError } from '../services/api/apiError';
-import { markUploadsPending, mergePhotoEdit, NO_PHOTO_CHANGES } from '../utils/photoChanges';
+import {
+  markUploadsPending,
+  mergePhotoEdit,
+  NO_PHOTO_CHANGES,
+} from '../utils/properties/photoChanges';
 import { selectPhotoChanges, selectPhotoQueue, updatePhotoChanges } from './photoQueueState';
 import { sendPhotoRequests, type PhotoContext, type UploadProgress } from './photoRequests';
 import { selectSyncState } from './syncState';

@@ -1,7 +1,11 @@
 import sumBy from 'lodash/sumBy';
 
 import { selectValue, type AccountCache, type CacheState } from '../stores/accountCache';
-import { countPhotoChanges, NO_PHOTO_CHANGES, type PhotoChanges } from '../utils/photoChanges';
+import {
+  countPhotoChanges,
+  NO_PHOTO_CHANGES,
+  type PhotoChanges,
+} from '../utils/properties/photoChanges';
 
 const PHOTO_QUEUE_KEY = 'photoQueue';
 

@@ -11,7 +11,7 @@ import {
   removePhotoRequest,
   sortPhotoIds,
   type PhotoRequest,
-} from '../utils/photoChanges';
+} from '../utils/properties/photoChanges';
 import { selectPhotoChanges, updatePhotoChanges } from './photoQueueState';
 import type { RecordActions } from './recordActions';
 import type { SyncEngine } from './syncEngine';

@@ -2,7 +2,7 @@ import { ApiError, isTransientError } from '../services/api/apiError';
 import type { Client } from '../services/api/generated/client';
 import { sendOperation } from '../services/api/syncRequests';
 import type { AccountCache } from '../stores/accountCache';
-import { findSendableOperation, type Operation } from '../utils/operations';
+import { findSendableOperation, type Operation } from '../utils/outbox/operations';
 import type { SyncedRecord } from '../utils/records';
 
 const MAX_INTERNAL_ERROR_COUNT = 5;

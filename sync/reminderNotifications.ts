@@ -3,9 +3,9 @@ import compact from 'lodash/compact';
 
 import type { LocalNotification } from '../services/device/deviceServices';
 import { formatDate } from '../utils/dateFormat';
-import { getFormatLocale } from '../utils/formatLocale';
+import { getFormatLocale } from '../utils/languages';
 import { getAgent, type RecordMaps } from '../utils/recordMaps';
-import { planReminders, type Reminder } from '../utils/reminderPlan';
+import { planReminders, type Reminder } from '../utils/visits/reminderPlan';
 
 /** Returns the planned reminders as notifications in the agent's language. */
 export function buildReminderNotifications(records: RecordMaps, now: Date): LocalNotification[] {

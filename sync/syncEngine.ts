@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import { ApiError, convertToApiError } from '../services/api/apiError';
 import type { CrashReporter, Unsubscribe } from '../services/device/deviceServices';
-import { findBlockingRefusal, getRecordOperations } from '../utils/operations';
+import { findBlockingRefusal, getRecordOperations } from '../utils/outbox/operations';
 import { pullChanges, type PullContext } from './pull';
 import { pushOperations, type PushContext } from './push';
 import { PLAN_LIMITS_KEY } from './syncState';

@@ -1,4 +1,4 @@
-import { findNearestLanguage } from './languages';
+import { findNearestLanguage, getFormatLocale } from './languages';
 
 describe('findNearestLanguage', () => {
   it.each([
@@ -13,4 +13,11 @@ describe('findNearestLanguage', () => {
   it('falls back to English for an unsupported language', () => {
     expect(findNearestLanguage('ja-JP')).toBe('en');
   });
+});
+
+it.each([
+  ['es', 'MX', 'es-MX'],
+  ['pt-BR', 'PT', 'pt-PT'],
+])('combines the language of %s with the country %s', (languageTag, countryCode, expected) => {
+  expect(getFormatLocale(languageTag, countryCode)).toBe(expected);
 });

@@ -20,3 +20,9 @@ export function findNearestLanguage(languageTag: string): Language {
   const subtag = getPrimarySubtag(languageTag);
   return LANGUAGES.find((language) => getPrimarySubtag(language) === subtag) ?? DEFAULT_LANGUAGE;
 }
+
+/** Combines the language of `languageTag` with `countryCode`: ("pt-BR", "PT") gives "pt-PT". */
+export function getFormatLocale(languageTag: string, countryCode: string): string {
+  const [language] = languageTag.split('-');
+  return `${language}-${countryCode}`;
+}

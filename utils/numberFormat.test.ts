@@ -1,6 +1,6 @@
 import { getCountries } from 'libphonenumber-js/max';
 
-import { getFormatLocale } from './formatLocale';
+import { getFormatLocale } from './languages';
 import {
   formatArea,
   formatAreaInput,

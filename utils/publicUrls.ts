@@ -22,3 +22,8 @@ export function buildMediaUrl(baseUrl: string, storageKey: string, width?: Media
 export function addPreviewParameter(pageUrl: string): string {
   return `${pageUrl}?preview=1`;
 }
+
+/** Drops the scheme, as a browser's address bar does. For display only. */
+export function formatUrl(url: string): string {
+  return url.replace(/^https?:\/\//, '');
+}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSessionActions } from '../../hooks/useSession';
+import { useSessionActions } from '../../hooks/account/useSession';
 import { showFailureToast } from '../../services/toast';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { Notice } from '../common/Notice';

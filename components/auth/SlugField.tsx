@@ -9,10 +9,14 @@ import {
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useSlugCheck, type SlugCheckStatus } from '../../hooks/useSlugCheck';
-import { buildProfileUrl } from '../../utils/publicUrls';
-import { isValidSlug, MAX_SLUG_LENGTH, MIN_SLUG_LENGTH, normalizeSlug } from '../../utils/slug';
-import { formatUrl } from '../../utils/urlFormat';
+import { useSlugCheck, type SlugCheckStatus } from '../../hooks/account/useSlugCheck';
+import {
+  isValidSlug,
+  MAX_SLUG_LENGTH,
+  MIN_SLUG_LENGTH,
+  normalizeSlug,
+} from '../../utils/account/slug';
+import { buildProfileUrl, formatUrl } from '../../utils/publicUrls';
 import { AppText, type TextColor } from '../common/AppText';
 import { FormTextField } from '../common/FormTextField';
 import { Icon, type IconName } from '../common/Icon';

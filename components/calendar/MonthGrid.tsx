@@ -6,13 +6,13 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useFormatLocale } from '../../hooks/useFormatLocale';
 import { useAgent } from '../../hooks/useRecords';
 import { useStableCallback } from '../../hooks/useStableCallback';
+import type { LocalDay } from '../../utils/localDays';
 import {
   getDayAfterMonthChange,
   getFirstWeekday,
   getMonthStart,
   type MonthAgenda,
-} from '../../utils/calendarMonth';
-import type { LocalDay } from '../../utils/localDays';
+} from '../../utils/visits/calendarMonth';
 import { setCalendarLocale } from './calendarLocale';
 import { DayCell } from './DayCell';
 import { MonthHeader } from './MonthHeader';

@@ -5,16 +5,16 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useFormatLocale } from '../../hooks/useFormatLocale';
 import { useIsFirstSyncPending, useRecords } from '../../hooks/useRecords';
+import { formatDate } from '../../utils/dateFormat';
+import { parseLocalDay, type LocalDay } from '../../utils/localDays';
+import type { Visit } from '../../utils/records';
 import {
   buildMonthAgenda,
   getMonthStart,
   groupCalendarFollowUps,
   type DayAgenda,
-} from '../../utils/calendarMonth';
-import { formatDate } from '../../utils/dateFormat';
-import { parseLocalDay, type LocalDay } from '../../utils/localDays';
-import type { Visit } from '../../utils/records';
-import { formatAgendaCounts } from '../../utils/visitFormat';
+} from '../../utils/visits/calendarMonth';
+import { formatAgendaCounts } from '../../utils/visits/visitFormat';
 import { AppText } from '../common/AppText';
 import { LoadingSkeleton } from '../common/LoadingSkeleton';
 import { SkeletonBlock } from '../common/SkeletonBlock';

@@ -6,10 +6,10 @@ import type { CalendarProps } from 'react-native-calendars';
 
 import { useColorTokens } from '../../hooks/useColorTokens';
 import { useFormatLocale } from '../../hooks/useFormatLocale';
-import type { MonthAgenda } from '../../utils/calendarMonth';
 import { formatDate } from '../../utils/dateFormat';
 import { parseLocalDay, type LocalDay } from '../../utils/localDays';
-import { formatAgendaCounts } from '../../utils/visitFormat';
+import type { MonthAgenda } from '../../utils/visits/calendarMonth';
+import { formatAgendaCounts } from '../../utils/visits/visitFormat';
 
 const MAX_VISIT_DOTS = 3;
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRecordActions } from '../../hooks/useRecordActions';
+import { useRecordActions } from '../../hooks/useRecords';
 import { showFailureToast, showToast } from '../../services/toast';
 import { ActionButton } from './ActionButton';
 import { ConfirmDialog } from './ConfirmDialog';

@@ -4,8 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { useServices } from '../../hooks/useServices';
 import { showFailureToast, showToast } from '../../services/toast';
-import { addPreviewParameter } from '../../utils/publicUrls';
-import { formatUrl } from '../../utils/urlFormat';
+import { addPreviewParameter, formatUrl } from '../../utils/publicUrls';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { Card } from './Card';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLeadUpdate } from '../../hooks/leads/useLeadUpdate';
 import { useToday } from '../../hooks/useCurrentTime';
-import { useLeadUpdate } from '../../hooks/useLeadUpdate';
-import { needsFollowUp } from '../../utils/followUps';
+import { needsFollowUp } from '../../utils/leads/followUps';
 import type { Lead } from '../../utils/records';
 import { ActionButton } from '../common/ActionButton';
 import { FollowUpPill } from '../leads/FollowUpPill';

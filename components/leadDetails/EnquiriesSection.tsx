@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLeadRecords } from '../../hooks/useLeadRecords';
+import { useLeadRecords } from '../../hooks/leads/useLeadRecords';
 import { sortNewestFirst } from '../../utils/recordOrder';
 import type { Lead } from '../../utils/records';
+import { ExpandableList } from '../common/ExpandableList';
 import { Section } from '../common/Section';
 import { EnquiryCard } from './EnquiryCard';
-import { ExpandableList } from '../common/ExpandableList';
 
 export function EnquiriesSection({ lead }: { lead: Lead }): ReactElement | null {
   const { t } = useTranslation('leads');

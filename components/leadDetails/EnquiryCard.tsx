@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useMarkEnquiryRead } from '../../hooks/leads/useEnquiries';
 import { useFormatLocale } from '../../hooks/useFormatLocale';
-import { useMarkEnquiryRead } from '../../hooks/useMarkEnquiryRead';
 import { getChangedFields } from '../../utils/changedFields';
 import { formatDate } from '../../utils/dateFormat';
 import type { Enquiry, Lead } from '../../utils/records';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLeadUpdate } from '../../hooks/useLeadUpdate';
+import { useLeadUpdate } from '../../hooks/leads/useLeadUpdate';
 import type { Lead } from '../../utils/records';
 import { Section } from '../common/Section';
 import { FollowUpField } from '../leads/FollowUpField';

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLeadRecords } from '../../hooks/useLeadRecords';
+import { useLeadRecords } from '../../hooks/leads/useLeadRecords';
 import type { Lead } from '../../utils/records';
-import { sortVisitsByStart } from '../../utils/visitSchedule';
-import { Section } from '../common/Section';
-import { VisitListCard } from '../visits/VisitListCard';
+import { sortVisitsByStart } from '../../utils/visits/visitSchedule';
 import { ExpandableList } from '../common/ExpandableList';
+import { Section } from '../common/Section';
 import { SectionPlaceholder } from '../leads/SectionPlaceholder';
+import { VisitListCard } from '../visits/VisitListCard';
 
 export function LeadVisitsSection({ lead }: { lead: Lead }): ReactElement {
   const { t } = useTranslation('leads');

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLeadUpdate } from '../../hooks/useLeadUpdate';
-import { usePropertiesByIds } from '../../hooks/usePropertiesByIds';
+import { useLeadUpdate } from '../../hooks/leads/useLeadUpdate';
+import { usePropertiesByIds } from '../../hooks/useRecords';
 import type { Lead, Property } from '../../utils/records';
 import { MultiPickerSheet } from '../common/MultiPickerSheet';
 import { RoundIconButton } from '../common/RoundIconButton';
 import { Section } from '../common/Section';
-import { CompactPropertyCard } from '../properties/CompactPropertyCard';
-import { CardCarousel } from './CardCarousel';
 import { SectionPlaceholder } from '../leads/SectionPlaceholder';
 import { usePropertyPickerSource } from '../leads/usePropertyPickerSource';
+import { CompactPropertyCard } from '../properties/CompactPropertyCard';
+import { CardCarousel } from './CardCarousel';
 
 export function LinkedPropertiesSection({ lead }: { lead: Lead }): ReactElement {
   const { t } = useTranslation('leads');

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMatchingProperties } from '../../hooks/useMatchingProperties';
-import { hasPreferences, type Match } from '../../utils/matching';
+import { useMatchingProperties } from '../../hooks/leads/useMatchingProperties';
+import { hasPreferences, type Match } from '../../utils/leads/matching';
 import type { Lead } from '../../utils/records';
 import { RoundIconButton } from '../common/RoundIconButton';
 import { Section } from '../common/Section';
+import { MatchReasons } from '../leads/MatchReasons';
+import { SectionPlaceholder } from '../leads/SectionPlaceholder';
 import { CompactPropertyCard } from '../properties/CompactPropertyCard';
 import { CardCarousel } from './CardCarousel';
-import { MatchReasons } from '../leads/MatchReasons';
 import { PreferenceSummary } from './PreferenceSummary';
-import { SectionPlaceholder } from '../leads/SectionPlaceholder';
 
 export function MatchingPropertiesSection({ lead }: { lead: Lead }): ReactElement {
   const { t } = useTranslation('leads');

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useBudgetFormatter } from '../../hooks/useBudgetFormatter';
+import { useBudgetFormatter } from '../../hooks/leads/useBudgetFormatter';
 import type { Lead } from '../../utils/records';
 import { StatusPill } from '../common/StatusPill';
 

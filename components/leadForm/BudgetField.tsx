@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useBudgetFormatter } from '../../hooks/useBudgetFormatter';
+import { useBudgetFormatter } from '../../hooks/leads/useBudgetFormatter';
 import { useAgent } from '../../hooks/useRecords';
-import type { BudgetName, LeadFormValues } from '../../utils/leadFormSchema';
+import type { BudgetName, LeadFormValues } from '../../utils/leads/leadFormSchema';
 import { parsePrice } from '../../utils/numberInput';
 import { FormTextField } from '../common/FormTextField';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { LeadFormValues } from '../../utils/leadFormSchema';
+import type { LeadFormValues } from '../../utils/leads/leadFormSchema';
 import { FormTextField } from '../common/FormTextField';
 import { Section } from '../common/Section';
 import { DuplicateLeadNotice } from './DuplicateLeadNotice';

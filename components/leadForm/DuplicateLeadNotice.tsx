@@ -4,8 +4,8 @@ import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAgent, useRecords } from '../../hooks/useRecords';
-import type { LeadFormValues } from '../../utils/leadFormSchema';
-import { parseContactFields } from '../../utils/leadFormValues';
+import type { LeadFormValues } from '../../utils/leads/leadFormSchema';
+import { parseContactFields } from '../../utils/leads/leadFormValues';
 import { Notice } from '../common/Notice';
 
 interface DuplicateLeadNoticeProps {

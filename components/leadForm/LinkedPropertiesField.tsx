@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { usePropertiesByIds } from '../../hooks/usePropertiesByIds';
-import type { LeadFormValues } from '../../utils/leadFormSchema';
+import { usePropertiesByIds } from '../../hooks/useRecords';
+import type { LeadFormValues } from '../../utils/leads/leadFormSchema';
 import { MultiPickerSheet } from '../common/MultiPickerSheet';
 import { SelectField } from '../common/SelectField';
 import { usePropertyPickerSource } from '../leads/usePropertyPickerSource';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useRecords } from '../../hooks/useRecords';
-import type { LeadFormValues } from '../../utils/leadFormSchema';
-import { suggestNeighbourhoods } from '../../utils/neighbourhoods';
+import type { LeadFormValues } from '../../utils/leads/leadFormSchema';
+import { suggestNeighbourhoods } from '../../utils/leads/neighbourhoods';
 import { ChipRow } from '../common/ChipRow';
 import { FilterChip } from '../common/FilterChip';
 import { TextField } from '../common/TextField';

@@ -2,8 +2,12 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { BUDGET_NAMES, LEAD_INTERESTS, type LeadFormValues } from '../../utils/leadFormSchema';
-import { PROPERTY_TYPES } from '../../utils/propertyFormSchema';
+import {
+  BUDGET_NAMES,
+  LEAD_INTERESTS,
+  type LeadFormValues,
+} from '../../utils/leads/leadFormSchema';
+import { PROPERTY_TYPES } from '../../utils/properties/propertyFormSchema';
 import { ChipMultiSelectField } from '../common/ChipMultiSelectField';
 import { ChipSelectField } from '../common/ChipSelectField';
 import { NumberStepper } from '../common/NumberStepper';

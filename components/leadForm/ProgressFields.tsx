@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Controller, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_NOTES_LENGTH, type LeadFormValues } from '../../utils/leadFormSchema';
+import { MAX_NOTES_LENGTH, type LeadFormValues } from '../../utils/leads/leadFormSchema';
 import { FormTextField } from '../common/FormTextField';
 import { Section } from '../common/Section';
 import { FollowUpField } from '../leads/FollowUpField';

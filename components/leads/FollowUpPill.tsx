@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatLocale } from '../../hooks/useFormatLocale';
 import { formatLocalDay } from '../../utils/dateFormat';
-import { getFollowUpState, type FollowUpState } from '../../utils/followUps';
+import { getFollowUpState, type FollowUpState } from '../../utils/leads/followUps';
 import type { LocalDay } from '../../utils/localDays';
 import { StatusPill } from '../common/StatusPill';
 import type { Tone } from '../common/tones';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LEAD_STATUSES } from '../../utils/leadFormSchema';
-import type { LeadList, LeadStatusFilter } from '../../hooks/useLeadList';
+import type { LeadList, LeadStatusFilter } from '../../hooks/leads/useLeadList';
+import { LEAD_STATUSES } from '../../utils/leads/leadFormSchema';
 import { ChipRow } from '../common/ChipRow';
 import { FilterChip } from '../common/FilterChip';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LEAD_STATUSES } from '../../utils/leadFormSchema';
+import { LEAD_STATUSES } from '../../utils/leads/leadFormSchema';
 import type { Lead } from '../../utils/records';
 import { ChipSelectField } from '../common/ChipSelectField';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Match, MatchReason } from '../../utils/matching';
+import type { Match, MatchReason } from '../../utils/leads/matching';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 

@@ -3,11 +3,11 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAgent, useRecords } from '../../hooks/useRecords';
-import { findMatchingLeads, type Match } from '../../utils/matching';
+import { findMatchingLeads, type Match } from '../../utils/leads/matching';
 import type { Property } from '../../utils/records';
 import { Card } from '../common/Card';
-import { Section } from '../common/Section';
 import { ExpandableList } from '../common/ExpandableList';
+import { Section } from '../common/Section';
 import { LeadSummaryRow } from './LeadSummaryRow';
 import { MatchReasons } from './MatchReasons';
 import { SectionPlaceholder } from './SectionPlaceholder';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useLeadList, type LeadStatusFilter } from '../../hooks/useLeadList';
+import { useLeadList, type LeadStatusFilter } from '../../hooks/leads/useLeadList';
 import type { Lead } from '../../utils/records';
 import { EmptyStateView } from '../common/EmptyStateView';
 import { FLOATING_BUTTON_CLEARANCE } from '../common/FloatingButton';

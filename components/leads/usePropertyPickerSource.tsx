@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatLocale } from '../../hooks/useFormatLocale';
 import { useRecords } from '../../hooks/useRecords';
-import { formatPropertyPrices } from '../../utils/propertyPrices';
-import { searchProperties } from '../../utils/propertySearch';
+import { searchProperties } from '../../utils/properties/propertyFilters';
+import { formatPropertyPrices } from '../../utils/properties/propertyPrices';
 import { sortNewestFirst } from '../../utils/recordOrder';
 import type { Property } from '../../utils/records';
 import type { PickerSource } from '../common/PickerList';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Sortable, { type SortableGridProps } from 'react-native-sortables';
 
-import type { FormPhoto } from '../../hooks/usePropertyFormPhotos';
+import type { FormPhoto } from '../../hooks/properties/usePropertyFormPhotos';
 import { PhotoOptionsSheet } from './PhotoOptionsSheet';
 import { DRAG_DELAY_MS, PhotoTile } from './PhotoTile';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { FormPhoto } from '../../hooks/usePropertyFormPhotos';
+import type { FormPhoto } from '../../hooks/properties/usePropertyFormPhotos';
 import { MenuRow } from '../common/MenuRow';
 import { Sheet } from '../common/Sheet';
 

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { useUploadProgress } from '../../hooks/usePhotoQueue';
-import type { FormPhoto } from '../../hooks/usePropertyFormPhotos';
+import { useUploadProgress } from '../../hooks/properties/usePhotoQueue';
+import type { FormPhoto } from '../../hooks/properties/usePropertyFormPhotos';
 import { AppText } from '../common/AppText';
 import { BrandGradient } from '../common/BrandGradient';
 import { Icon } from '../common/Icon';

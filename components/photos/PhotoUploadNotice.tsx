@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useQueuedUploads } from '../../hooks/usePhotoQueue';
+import { useQueuedUploads } from '../../hooks/properties/usePhotoQueue';
 import { useIsOnline } from '../../hooks/useSync';
 import { Notice } from '../common/Notice';
 

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useBillingActions } from '../../hooks/useBilling';
+import { useBillingActions } from '../../hooks/account/useBilling';
+import { usePlan } from '../../hooks/account/usePlan';
 import { useFormatLocale } from '../../hooks/useFormatLocale';
-import { usePlan } from '../../hooks/usePlan';
 import { useAgent } from '../../hooks/useRecords';
 import type { Offer } from '../../services/billing/billingService';
 import { formatMoney } from '../../utils/numberFormat';

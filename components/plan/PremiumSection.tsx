@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useOffers } from '../../hooks/useBilling';
+import { useOffers } from '../../hooks/account/useBilling';
 import type { PlanLimits } from '../../utils/records';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';

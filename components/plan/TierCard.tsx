@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { usePlan } from '../../hooks/account/usePlan';
 import { useFormatLocale } from '../../hooks/useFormatLocale';
-import { usePlan } from '../../hooks/usePlan';
 import { useAgent, useRecords } from '../../hooks/useRecords';
 import { formatDate } from '../../utils/dateFormat';
 import { AppText } from '../common/AppText';

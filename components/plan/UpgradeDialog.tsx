@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePlan } from '../../hooks/usePlan';
-import { useUpgradePrompt } from '../../hooks/useUpgradePrompt';
+import { usePlan, useUpgradePrompt } from '../../hooks/account/usePlan';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 
 /** Opens over any screen when an action reaches a plan limit. */

@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
-import { useAgentPhotoUpload } from '../../hooks/useAgentPhotoUpload';
+import { useAgentPhotoUpload } from '../../hooks/account/useAgentPhotoUpload';
 import { useColorTokens } from '../../hooks/useColorTokens';
-import { useMediaUrl } from '../../hooks/useMediaUrl';
 import { usePhotoSelection } from '../../hooks/usePhotoSelection';
+import { useMediaUrl } from '../../hooks/usePublicUrls';
 import { useAgent } from '../../hooks/useRecords';
 import type { PhotoSource } from '../../services/device/deviceServices';
 import { Avatar } from '../common/Avatar';

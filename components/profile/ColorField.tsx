@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import type { Swatch } from '../../constants/miniSiteSwatches';
-import { normalizeHexColor } from '../../utils/colorContrast';
+import { normalizeHexColor } from '../../utils/account/miniSiteTheme';
 import type { Agent } from '../../utils/records';
 import { BaseTextInput } from '../common/BaseTextInput';
 import { FieldFrame } from '../common/FieldFrame';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSessionActions } from '../../hooks/account/useSession';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
-import { useSessionActions } from '../../hooks/useSession';
 import { showToast } from '../../services/toast';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { FormError } from '../common/FormError';

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useMediaUrl } from '../../hooks/useMediaUrl';
+import { useMediaUrl } from '../../hooks/usePublicUrls';
 import { useAgent, useRecords } from '../../hooks/useRecords';
-import { buildMiniSitePalette, type MiniSitePalette } from '../../utils/miniSitePalette';
+import { buildMiniSitePalette, type MiniSitePalette } from '../../utils/account/miniSiteTheme';
 import type { Agent } from '../../utils/records';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { ProfileForm } from '../../hooks/useProfileForm';
+import type { ProfileForm } from '../../hooks/account/useProfileForm';
 import { useAgent } from '../../hooks/useRecords';
+import { convertPhoneText } from '../../utils/account/profileSchema';
+import { getCountryOptions, TIME_ZONE_OPTIONS } from '../../utils/account/regionOptions';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../utils/languages';
-import { convertPhoneText } from '../../utils/profileSchema';
-import { getCountryOptions, TIME_ZONE_OPTIONS } from '../../utils/regionOptions';
 import { ChipSelectField } from '../common/ChipSelectField';
 import { CurrencyField } from './CurrencyField';
 import { RegionPicker } from './RegionPicker';

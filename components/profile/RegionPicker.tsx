@@ -1,6 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 
-import { pinRegionOption, searchRegionOptions, type RegionOption } from '../../utils/regionOptions';
+import {
+  pinRegionOption,
+  searchRegionOptions,
+  type RegionOption,
+} from '../../utils/account/regionOptions';
 import type { FieldProps } from '../common/FieldFrame';
 import { PickerField } from '../common/PickerField';
 

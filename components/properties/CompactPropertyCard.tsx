@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { formatLocation } from '../../utils/addressFormat';
+import { formatLocation } from '../../utils/properties/addressFormat';
 import type { Property } from '../../utils/records';
 import { AppText } from '../common/AppText';
 import { LocationLine } from './LocationLine';

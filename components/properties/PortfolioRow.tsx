@@ -3,8 +3,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { usePropertyAccessibilityLabel } from '../../hooks/usePropertyAccessibilityLabel';
-import type { SetPropertyActive } from '../../hooks/usePropertyActivation';
+import { usePropertyAccessibilityLabel } from '../../hooks/properties/usePropertyAccessibilityLabel';
+import type { SetPropertyActive } from '../../hooks/properties/usePropertyActivation';
 import type { Property } from '../../utils/records';
 import { AppText } from '../common/AppText';
 import { ToggleSwitch } from '../common/ToggleSwitch';

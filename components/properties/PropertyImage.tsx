@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useMediaUrl } from '../../hooks/useMediaUrl';
+import { useMediaUrl } from '../../hooks/usePublicUrls';
 import type { MediaWidth } from '../../utils/publicUrls';
 import type { Photo } from '../../utils/records';
 import { Icon } from '../common/Icon';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { SHADOWS } from '../../constants/theme';
-import { usePropertyAccessibilityLabel } from '../../hooks/usePropertyAccessibilityLabel';
-import { formatLocation } from '../../utils/addressFormat';
+import { usePropertyAccessibilityLabel } from '../../hooks/properties/usePropertyAccessibilityLabel';
+import { formatLocation } from '../../utils/properties/addressFormat';
 import type { Property } from '../../utils/records';
 import { AppText } from '../common/AppText';
 import { RoundIconButton } from '../common/RoundIconButton';

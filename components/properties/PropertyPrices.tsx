@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatLocale } from '../../hooks/useFormatLocale';
-import { formatPropertyPrices } from '../../utils/propertyPrices';
+import { formatPropertyPrices } from '../../utils/properties/propertyPrices';
 import type { Property } from '../../utils/records';
 import { AppText } from '../common/AppText';
 

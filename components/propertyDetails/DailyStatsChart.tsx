@@ -7,9 +7,9 @@ import { FONT_FAMILIES } from '../../constants/theme';
 import { useColorTokens } from '../../hooks/useColorTokens';
 import { useFormatLocale } from '../../hooks/useFormatLocale';
 import type { DailyStatCounts } from '../../services/api/generated';
-import { getAxisStep } from '../../utils/chartScale';
 import { formatDate } from '../../utils/dateFormat';
 import { parseLocalDay } from '../../utils/localDays';
+import { getAxisStep } from '../../utils/properties/chartScale';
 import { AppText } from '../common/AppText';
 import { METRICS } from './metrics';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
-import { usePropertySharing } from '../../hooks/usePropertySharing';
+import { usePropertySharing } from '../../hooks/properties/usePropertySharing';
 import { useSyncActions } from '../../hooks/useSync';
 import type { Property } from '../../utils/records';
 import { ActionButton } from '../common/ActionButton';

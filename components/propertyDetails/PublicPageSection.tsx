@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePropertyActivation } from '../../hooks/usePropertyActivation';
+import { usePropertyActivation } from '../../hooks/properties/usePropertyActivation';
 import { usePublicUrls } from '../../hooks/usePublicUrls';
 import type { Property } from '../../utils/records';
 import { PublicLinkCard } from '../common/PublicLinkCard';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { usePropertyStats } from '../../hooks/usePropertyStats';
+import { usePropertyStats } from '../../hooks/properties/usePropertyStats';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { LoadingSkeleton } from '../common/LoadingSkeleton';

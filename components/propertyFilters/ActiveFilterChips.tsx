@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useFormatLocale } from '../../hooks/useFormatLocale';
 import { formatPriceInput } from '../../utils/numberFormat';
-import { countFilters, type PropertyFilters } from '../../utils/propertyFilters';
+import { countFilters, type PropertyFilters } from '../../utils/properties/propertyFilters';
 import { FilterChip } from '../common/FilterChip';
 
 interface ActiveFilterChipsProps {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countFilters, type PropertyFilters } from '../../utils/propertyFilters';
+import { countFilters, type PropertyFilters } from '../../utils/properties/propertyFilters';
 import type { Property } from '../../utils/records';
 import { FilterChip } from '../common/FilterChip';
 import { Sheet } from '../common/Sheet';

@@ -6,9 +6,13 @@ import { View } from 'react-native';
 
 import { useFormatLocale } from '../../hooks/useFormatLocale';
 import { formatPriceInput } from '../../utils/numberFormat';
-import { EMPTY_FILTERS, filterProperties, type PropertyFilters } from '../../utils/propertyFilters';
-import { propertyFilterSchema } from '../../utils/propertyFilterSchema';
-import { PROPERTY_TYPES } from '../../utils/propertyFormSchema';
+import {
+  EMPTY_FILTERS,
+  filterProperties,
+  type PropertyFilters,
+} from '../../utils/properties/propertyFilters';
+import { propertyFilterSchema } from '../../utils/properties/propertyFilterSchema';
+import { PROPERTY_TYPES } from '../../utils/properties/propertyFormSchema';
 import type { Property } from '../../utils/records';
 import { ActionButton } from '../common/ActionButton';
 import { FormTextField } from '../common/FormTextField';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SORT_ORDERS, type SortOrder } from '../../utils/propertyFilters';
+import { SORT_ORDERS, type SortOrder } from '../../utils/properties/propertyFilters';
 import { FilterChip } from '../common/FilterChip';
 import { OptionRow } from '../common/OptionRow';
 import { Sheet } from '../common/Sheet';

@@ -6,7 +6,7 @@ import {
   MAX_DESCRIPTION_LENGTH,
   MAX_TITLE_LENGTH,
   PROPERTY_TYPES,
-} from '../../utils/propertyFormSchema';
+} from '../../utils/properties/propertyFormSchema';
 import { ChipSelectField } from '../common/ChipSelectField';
 import { FormTextField } from '../common/FormTextField';
 import { Section } from '../common/Section';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useQueuedUploads } from '../../hooks/usePhotoQueue';
+import { useQueuedUploads } from '../../hooks/properties/usePhotoQueue';
+import type { PropertyEditor } from '../../hooks/properties/usePropertyForm';
+import { usePropertyFormPhotos } from '../../hooks/properties/usePropertyFormPhotos';
 import type { PhotoSelection } from '../../hooks/usePhotoSelection';
-import type { PropertyEditor } from '../../hooks/usePropertyForm';
-import { usePropertyFormPhotos } from '../../hooks/usePropertyFormPhotos';
 import { AppText } from '../common/AppText';
 import { Section } from '../common/Section';
 import { PhotoGrid, type PhotoGridProps } from '../photos/PhotoGrid';

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useFormatLocale } from '../../hooks/useFormatLocale';
 import { formatMoney } from '../../utils/numberFormat';
 import { parsePrice } from '../../utils/numberInput';
-import { TRANSACTIONS } from '../../utils/propertyFormSchema';
+import { TRANSACTIONS } from '../../utils/properties/propertyFormSchema';
 import { ChipSelectField } from '../common/ChipSelectField';
-import { CurrencyField } from '../profile/CurrencyField';
 import { FormTextField } from '../common/FormTextField';
 import { Section } from '../common/Section';
+import { CurrencyField } from '../profile/CurrencyField';
 import type { PropertySectionProps } from './sectionProps';
 
 export function PriceSection({ control }: PropertySectionProps): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SubmitAction } from '../../hooks/usePropertyFormSubmit';
+import type { SubmitAction } from '../../hooks/properties/usePropertyFormSubmit';
 import { ActionButton } from '../common/ActionButton';
 
 interface PropertyFormActionsProps {

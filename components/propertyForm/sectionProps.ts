@@ -1,6 +1,6 @@
 import type { Control } from 'react-hook-form';
 
-import type { PropertyFormValues } from '../../utils/propertyFormSchema';
+import type { PropertyFormValues } from '../../utils/properties/propertyFormSchema';
 
 export interface PropertySectionProps {
   control: Control<PropertyFormValues>;

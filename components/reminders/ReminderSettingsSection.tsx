@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useReminderSettings } from '../../hooks/useReminderSettings';
 import { useServices } from '../../hooks/useServices';
+import { useReminderSettings } from '../../hooks/visits/useReminderSettings';
 import { showFailureToast } from '../../services/toast';
 import { MenuCard } from '../common/MenuCard';
 import { Notice } from '../common/Notice';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRecordActions } from '../../hooks/useRecordActions';
+import { useRecordActions } from '../../hooks/useRecords';
 import { useIsOnline } from '../../hooks/useSync';
 import { showFailureToast } from '../../services/toast';
 import { ActionButton } from '../common/ActionButton';

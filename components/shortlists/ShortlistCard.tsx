@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useShortlistSharing } from '../../hooks/leads/useShortlists';
 import { useFormatLocale } from '../../hooks/useFormatLocale';
-import { usePropertiesByIds } from '../../hooks/usePropertiesByIds';
-import { useShortlistSharing } from '../../hooks/useShortlistSharing';
+import { usePropertiesByIds } from '../../hooks/useRecords';
 import { formatDate } from '../../utils/dateFormat';
 import type { Lead, Shortlist } from '../../utils/records';
 import { ActionButton } from '../common/ActionButton';

@@ -3,12 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useMatchingProperties } from '../../hooks/leads/useMatchingProperties';
+import { useShortlistCreation, useShortlistSharing } from '../../hooks/leads/useShortlists';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useMatchingProperties } from '../../hooks/useMatchingProperties';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
-import { usePropertiesByIds } from '../../hooks/usePropertiesByIds';
-import { useShortlistCreation } from '../../hooks/useShortlistCreation';
-import { useShortlistSharing } from '../../hooks/useShortlistSharing';
+import { usePropertiesByIds } from '../../hooks/useRecords';
 import { useIsOnline } from '../../hooks/useSync';
 import { showFailureToast } from '../../services/toast';
 import type { Lead } from '../../utils/records';

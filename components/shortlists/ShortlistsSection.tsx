@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLeadRecords } from '../../hooks/useLeadRecords';
+import { useLeadRecords } from '../../hooks/leads/useLeadRecords';
 import { sortNewestFirst } from '../../utils/recordOrder';
 import type { Lead } from '../../utils/records';
-import { Section } from '../common/Section';
 import { ExpandableList } from '../common/ExpandableList';
+import { Section } from '../common/Section';
 import { ShortlistCard } from './ShortlistCard';
 
 export function ShortlistsSection({ lead }: { lead: Lead }): ReactElement | null {

@@ -6,7 +6,7 @@ import { useFormatLocale } from '../../hooks/useFormatLocale';
 import { useOpenRecordForm } from '../../hooks/useOpenRecordForm';
 import { useIsRecordBlocked } from '../../hooks/useUnsyncedChanges';
 import { formatDate } from '../../utils/dateFormat';
-import { describeRefusal, type Operation } from '../../utils/operations';
+import { describeRefusal, type Operation } from '../../utils/outbox/operations';
 import type { RecordType } from '../../utils/records';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatLocale } from '../../hooks/useFormatLocale';
 import { useRecord, useRecords } from '../../hooks/useRecords';
-import type { VisitFormControl } from '../../hooks/useVisitForm';
+import type { VisitFormControl } from '../../hooks/visits/useVisitForm';
 import { addLocalDays, getLocalDay } from '../../utils/localDays';
 import type { Visit } from '../../utils/records';
-import { formatVisitTimeRange } from '../../utils/visitFormat';
-import { parseDuration } from '../../utils/visitFormSchema';
-import { findVisitsNearDays } from '../../utils/visitQueries';
-import { findOverlappingVisits } from '../../utils/visitSchedule';
+import { formatVisitTimeRange } from '../../utils/visits/visitFormat';
+import { parseDuration } from '../../utils/visits/visitFormSchema';
+import { findVisitsNearDays } from '../../utils/visits/visitQueries';
+import { findOverlappingVisits } from '../../utils/visits/visitSchedule';
 import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { VisitFormControl } from '../../hooks/useVisitForm';
-import { MAX_NOTES_LENGTH } from '../../utils/leadFormSchema';
-import { VISIT_STATUSES } from '../../utils/visitFormSchema';
+import type { VisitFormControl } from '../../hooks/visits/useVisitForm';
+import { MAX_NOTES_LENGTH } from '../../utils/leads/leadFormSchema';
+import { VISIT_STATUSES } from '../../utils/visits/visitFormSchema';
 import { ChipSelectField } from '../common/ChipSelectField';
 import { FormTextField } from '../common/FormTextField';
 import { Section } from '../common/Section';

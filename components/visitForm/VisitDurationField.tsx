@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatLocale } from '../../hooks/useFormatLocale';
-import type { VisitFormControl } from '../../hooks/useVisitForm';
+import type { VisitFormControl } from '../../hooks/visits/useVisitForm';
 import { formatDate } from '../../utils/dateFormat';
-import { parseDuration } from '../../utils/visitFormSchema';
-import { getVisitEnd } from '../../utils/visitSchedule';
+import { parseDuration } from '../../utils/visits/visitFormSchema';
+import { getVisitEnd } from '../../utils/visits/visitSchedule';
 import { FilterChip } from '../common/FilterChip';
 import { TextField } from '../common/TextField';
 

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useVisitForm } from '../../hooks/useVisitForm';
+import { useVisitForm } from '../../hooks/visits/useVisitForm';
 import { showFailureToast, showInvalidFormToast, showToast } from '../../services/toast';
 import { getLocalDay, type LocalDay } from '../../utils/localDays';
 import type { Visit } from '../../utils/records';
-import type { VisitFields, VisitFormDefaults } from '../../utils/visitFormSchema';
+import type { VisitFields, VisitFormDefaults } from '../../utils/visits/visitFormSchema';
 import { ActionButton } from '../common/ActionButton';
 import { DeleteRecordButton } from '../common/DeleteRecordButton';
 import { FormScreen } from '../common/FormScreen';

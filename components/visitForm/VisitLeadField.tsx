@@ -3,8 +3,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAgent, useRecord, useRecords } from '../../hooks/useRecords';
-import type { VisitFormControl } from '../../hooks/useVisitForm';
-import { searchLeads } from '../../utils/leadSearch';
+import type { VisitFormControl } from '../../hooks/visits/useVisitForm';
+import { searchLeads } from '../../utils/leads/leadSearch';
 import { formatPhone } from '../../utils/phone';
 import { sortNewestFirst } from '../../utils/recordOrder';
 import type { Lead } from '../../utils/records';

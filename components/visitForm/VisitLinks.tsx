@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useRecord } from '../../hooks/useRecords';
-import type { VisitFormControl } from '../../hooks/useVisitForm';
+import type { VisitFormControl } from '../../hooks/visits/useVisitForm';
 import { ActionButton } from '../common/ActionButton';
 
 /** Opens the selected property and lead, where the address and the contact buttons are. */

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { usePropertyCreation } from '../../hooks/usePropertyCreation';
+import { usePropertyCreation } from '../../hooks/properties/usePropertyCreation';
 import { useIsFirstSyncPending, useRecord } from '../../hooks/useRecords';
-import type { VisitFormControl } from '../../hooks/useVisitForm';
+import type { VisitFormControl } from '../../hooks/visits/useVisitForm';
 import { Notice } from '../common/Notice';
 import { PickerField } from '../common/PickerField';
 import { usePropertyPickerSource } from '../leads/usePropertyPickerSource';

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../hooks/useCurrentTime';
-import type { VisitFormControl } from '../../hooks/useVisitForm';
+import type { VisitFormControl } from '../../hooks/visits/useVisitForm';
 import { combineDayAndTime, getLocalDay } from '../../utils/localDays';
 import { Section } from '../common/Section';
 import { DateField } from '../dates/DateField';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useRecordActions } from '../../hooks/useRecordActions';
+import { useRecordActions } from '../../hooks/useRecords';
 import { showFailureToast, showToast } from '../../services/toast';
 import type { Visit } from '../../utils/records';
 import { ActionButton } from '../common/ActionButton';

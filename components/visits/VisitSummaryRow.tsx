@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAgent, useRecord } from '../../hooks/useRecords';
-import { formatFullAddress } from '../../utils/addressFormat';
+import { formatFullAddress } from '../../utils/properties/addressFormat';
 import type { Visit } from '../../utils/records';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import uniqBy from 'lodash/uniqBy';
 
-import { mergeFields } from '../../utils/operations';
+import { mergeFields } from '../../utils/outbox/operations';
+import { buildDefaultRecord } from '../../utils/outbox/recordDefaults';
 import { buildMediaUrl } from '../../utils/publicUrls';
-import { buildDefaultRecord } from '../../utils/recordDefaults';
 import type { Photo, RecordType } from '../../utils/records';
 import { buildErrorReply, type Reply, type ServerRequest } from './faultServer';
 import { PUBLIC_BASE_URL, type MemoryAccount } from './memoryAccount';

@@ -11,7 +11,7 @@ import { FormTextField } from '../../components/common/FormTextField';
 import { useOnlineSubmit } from '../../hooks/useOnlineSubmit';
 import { useApi } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
-import { passwordRecoverySchema } from '../../utils/authSchemas';
+import { passwordRecoverySchema } from '../../utils/account/authSchemas';
 
 export function PasswordRecoveryScreen({
   navigation,

@@ -8,17 +8,17 @@ import { ActionButton } from '../../components/common/ActionButton';
 import { FormError } from '../../components/common/FormError';
 import { FormTextField } from '../../components/common/FormTextField';
 import { Notice } from '../../components/common/Notice';
+import { useSessionActions } from '../../hooks/account/useSession';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { useOnlineSubmit } from '../../hooks/useOnlineSubmit';
 import { useApi } from '../../hooks/useServices';
-import { useSessionActions } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { showFailureToast, showToast } from '../../services/toast';
 import {
   MIN_PASSWORD_LENGTH,
   passwordResetSchema,
   RECOVERY_CODE_LENGTH,
-} from '../../utils/authSchemas';
+} from '../../utils/account/authSchemas';
 
 export function PasswordResetScreen({
   navigation,

@@ -9,10 +9,10 @@ import { ACCOUNT_EMAIL_PROPS, NEXT_FIELD_PROPS } from '../../components/auth/inp
 import { ActionButton } from '../../components/common/ActionButton';
 import { FormError } from '../../components/common/FormError';
 import { FormTextField } from '../../components/common/FormTextField';
+import { useExpiredAccount, useSessionActions } from '../../hooks/account/useSession';
 import { useOnlineSubmit } from '../../hooks/useOnlineSubmit';
-import { useExpiredAccount, useSessionActions } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
-import { signInSchema } from '../../utils/authSchemas';
+import { signInSchema } from '../../utils/account/authSchemas';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation('auth');

@@ -9,11 +9,11 @@ import { SlugField } from '../../components/auth/SlugField';
 import { ActionButton } from '../../components/common/ActionButton';
 import { FormError } from '../../components/common/FormError';
 import { FormTextField } from '../../components/common/FormTextField';
+import { useSessionActions } from '../../hooks/account/useSession';
 import { useOnlineSubmit } from '../../hooks/useOnlineSubmit';
 import { useServices } from '../../hooks/useServices';
-import { useSessionActions } from '../../hooks/useSession';
-import { MIN_PASSWORD_LENGTH, signUpSchema } from '../../utils/authSchemas';
-import { suggestSlug } from '../../utils/slug';
+import { MIN_PASSWORD_LENGTH, signUpSchema } from '../../utils/account/authSchemas';
+import { suggestSlug } from '../../utils/account/slug';
 
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation('auth');

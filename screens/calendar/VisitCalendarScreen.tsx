@@ -14,7 +14,7 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useRecords } from '../../hooks/useRecords';
 import type { TabScreenProps } from '../../navigation/routes';
 import { getLocalDay } from '../../utils/localDays';
-import { findVisitsNeedingUpdate } from '../../utils/visitQueries';
+import { findVisitsNeedingUpdate } from '../../utils/visits/visitQueries';
 
 export function VisitCalendarScreen({
   navigation,

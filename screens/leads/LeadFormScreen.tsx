@@ -7,11 +7,11 @@ import { Notice } from '../../components/common/Notice';
 import { ContactFields } from '../../components/leadForm/ContactFields';
 import { PreferenceFields } from '../../components/leadForm/PreferenceFields';
 import { ProgressFields } from '../../components/leadForm/ProgressFields';
+import { useLeadForm } from '../../hooks/leads/useLeadForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useLeadForm } from '../../hooks/useLeadForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { showFailureToast, showInvalidFormToast, showToast } from '../../services/toast';
-import type { LeadFormValues } from '../../utils/leadFormSchema';
+import type { LeadFormValues } from '../../utils/leads/leadFormSchema';
 
 export function LeadFormScreen({ navigation, route }: ScreenProps<'LeadForm'>): ReactElement {
   const { t } = useTranslation(['leads', 'common']);

@@ -12,7 +12,7 @@ import { SyncRefreshControl } from '../../components/common/SyncRefreshControl';
 import { AgentPhotoEditor } from '../../components/profile/AgentPhotoEditor';
 import { AgentSummary } from '../../components/profile/AgentSummary';
 import { UnsyncedChangesNotice } from '../../components/sync/UnsyncedChangesNotice';
-import { usePlan } from '../../hooks/usePlan';
+import { usePlan } from '../../hooks/account/usePlan';
 import { usePublicUrls } from '../../hooks/usePublicUrls';
 import { useAgent } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';

@@ -12,13 +12,15 @@ import { ColorField } from '../../components/profile/ColorField';
 import { MiniSitePreview } from '../../components/profile/MiniSitePreview';
 import { ACCENT_SWATCHES, PRIMARY_SWATCHES } from '../../constants/miniSiteSwatches';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useRecordActions } from '../../hooks/useRecordActions';
-import { useAgent } from '../../hooks/useRecords';
+import { useAgent, useRecordActions } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { showFailureToast, showInvalidFormToast, showToast } from '../../services/toast';
+import {
+  hasLowContrast,
+  miniSiteThemeSchema,
+  normalizeHexColor,
+} from '../../utils/account/miniSiteTheme';
 import { getChangedFields } from '../../utils/changedFields';
-import { hasLowContrast, normalizeHexColor } from '../../utils/colorContrast';
-import { miniSiteThemeSchema } from '../../utils/miniSiteThemeSchema';
 import type { Agent } from '../../utils/records';
 
 export function MiniSiteStyleScreen({ navigation }: ScreenProps<'MiniSiteStyle'>): ReactElement {

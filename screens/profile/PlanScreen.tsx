@@ -9,8 +9,8 @@ import { ScrollScreen } from '../../components/common/ScrollScreen';
 import { Section } from '../../components/common/Section';
 import { PremiumSection } from '../../components/plan/PremiumSection';
 import { TierCard } from '../../components/plan/TierCard';
-import { useBillingActions } from '../../hooks/useBilling';
-import { usePlanLimits } from '../../hooks/usePlan';
+import { useBillingActions } from '../../hooks/account/useBilling';
+import { usePlanLimits } from '../../hooks/account/usePlan';
 
 export function PlanScreen(): ReactElement {
   const { t } = useTranslation('plan');

@@ -8,10 +8,10 @@ import { FormScreen } from '../../components/common/FormScreen';
 import { FormTextField } from '../../components/common/FormTextField';
 import { Section } from '../../components/common/Section';
 import { RegionFields } from '../../components/profile/RegionFields';
-import { useProfileForm } from '../../hooks/useProfileForm';
+import { useProfileForm } from '../../hooks/account/useProfileForm';
 import { usePublicUrls } from '../../hooks/usePublicUrls';
 import { useAgent } from '../../hooks/useRecords';
-import { MAX_BIO_LENGTH } from '../../utils/profileSchema';
+import { MAX_BIO_LENGTH } from '../../utils/account/profileSchema';
 
 export function ProfileFormScreen(): ReactElement {
   const { t } = useTranslation(['profile', 'auth', 'common']);

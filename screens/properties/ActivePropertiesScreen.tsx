@@ -17,9 +17,9 @@ import { ActiveFilterChips } from '../../components/propertyFilters/ActiveFilter
 import { FiltersChip } from '../../components/propertyFilters/FiltersChip';
 import { SortChip } from '../../components/propertyFilters/SortChip';
 import { UnsyncedChangesNotice } from '../../components/sync/UnsyncedChangesNotice';
-import { useActivePropertySearch } from '../../hooks/useActivePropertySearch';
-import { usePropertyCreation } from '../../hooks/usePropertyCreation';
-import { usePropertySharing } from '../../hooks/usePropertySharing';
+import { useActivePropertySearch } from '../../hooks/properties/useActivePropertySearch';
+import { usePropertyCreation } from '../../hooks/properties/usePropertyCreation';
+import { usePropertySharing } from '../../hooks/properties/usePropertySharing';
 
 export function ActivePropertiesScreen(): ReactElement {
   const { t } = useTranslation(['portfolio', 'common']);

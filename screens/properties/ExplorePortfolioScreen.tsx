@@ -15,11 +15,10 @@ import { PhotoUploadNotice } from '../../components/photos/PhotoUploadNotice';
 import { PortfolioRow } from '../../components/properties/PortfolioRow';
 import { PropertyListPlaceholder } from '../../components/properties/PropertyListPlaceholder';
 import { UnsyncedChangesNotice } from '../../components/sync/UnsyncedChangesNotice';
-import { usePropertyActivation } from '../../hooks/usePropertyActivation';
-import { usePropertyCreation } from '../../hooks/usePropertyCreation';
+import { usePropertyActivation } from '../../hooks/properties/usePropertyActivation';
+import { usePropertyCreation } from '../../hooks/properties/usePropertyCreation';
 import { useRecords } from '../../hooks/useRecords';
-import { sortProperties } from '../../utils/propertyFilters';
-import { searchProperties } from '../../utils/propertySearch';
+import { searchProperties, sortProperties } from '../../utils/properties/propertyFilters';
 import type { Property } from '../../utils/records';
 
 const STATUS_FILTERS = ['all', 'active', 'inactive', 'draft'] as const;

@@ -13,7 +13,7 @@ import { PhotoUploadNotice } from '../../components/photos/PhotoUploadNotice';
 import { UnsyncedChangeCard } from '../../components/sync/UnsyncedChangeCard';
 import { useUnsyncedCount } from '../../hooks/useSync';
 import { useUnsyncedChanges } from '../../hooks/useUnsyncedChanges';
-import type { Operation } from '../../utils/operations';
+import type { Operation } from '../../utils/outbox/operations';
 
 export function UnsyncedChangesScreen(): ReactElement {
   const { t } = useTranslation(['sync', 'common']);

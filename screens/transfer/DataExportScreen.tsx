@@ -10,7 +10,7 @@ import { FormError } from '../../components/common/FormError';
 import { Notice } from '../../components/common/Notice';
 import { ScrollScreen } from '../../components/common/ScrollScreen';
 import { SwitchRow } from '../../components/common/SwitchRow';
-import { useDataExport } from '../../hooks/useDataExport';
+import { useDataExport } from '../../hooks/account/useDataExport';
 import { useFormatLocale } from '../../hooks/useFormatLocale';
 import { useUnsyncedCount } from '../../hooks/useSync';
 import { formatNumber } from '../../utils/numberFormat';

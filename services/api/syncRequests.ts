@@ -1,4 +1,4 @@
-import type { Operation } from '../../utils/operations';
+import type { Operation } from '../../utils/outbox/operations';
 import { buildRecordWrite, type RecordWrite } from '../../utils/recordMaps';
 import type { RecordType, SyncedRecord } from '../../utils/records';
 import { createResponseError } from './apiError';

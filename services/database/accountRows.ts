@@ -1,8 +1,8 @@
 import chunk from 'lodash/chunk';
 import partition from 'lodash/partition';
 
-import type { Operation } from '../../utils/operations';
-import type { OutboxChanges } from '../../utils/outboxChanges';
+import type { Operation } from '../../utils/outbox/operations';
+import type { OutboxChanges } from '../../utils/outbox/outboxChanges';
 import type { RecordWrite } from '../../utils/recordMaps';
 import type { RecordType } from '../../utils/records';
 import type { SqlDatabase } from './sqlDatabase';

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 
 import { buildNewAgent } from '../../dev/memoryServer/newAgent';
-import type { Operation } from '../../utils/operations';
+import type { Operation } from '../../utils/outbox/operations';
 import type {
   Address,
   Agent,

@@ -2,8 +2,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import { renderHook, waitFor } from '@testing-library/react-native';
 
 import { AppDataProvider } from '../../contexts/AppDataProvider';
-import { usePlan } from '../../hooks/usePlan';
-import { useSessionStatus } from '../../hooks/useSession';
+import { usePlan } from '../../hooks/account/usePlan';
+import { useSessionStatus } from '../../hooks/account/useSession';
 import { createAccount } from './accounts';
 import { createSignedInServices } from './testServices';
 

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import type { PropertyFormValues } from '../../utils/properties/propertyFormSchema';
+import { useServices } from '../useServices';
+import { useStableCallback } from '../useStableCallback';
+import { useValueStorage } from '../useStoredValue';
+
+const SNAPSHOT_KEY = 'propertyFormSnapshot';
+
+/** A copy on disk of the open Property form, for when the system ends the app's process. */
+export interface PropertyFormSnapshot {
+  /** Absent until a new property is first saved. */
+  propertyId?: string;
+  savedValues: PropertyFormValues;
+  values: PropertyFormValues;
+}
+
+interface SnapshotStorage {
+  /** The snapshot that an earlier process left for this form. */
+  restoredSnapshot: PropertyFormSnapshot | undefined;
+  /** Undefined deletes the snapshot. Never rejects, because the form works without one. */
+  storeSnapshot: (snapshot: PropertyFormSnapshot | undefined) => Promise<void>;
+}
+
+export function usePropertyFormSnapshot(propertyId: string | undefined): SnapshotStorage {
+  const navigation = useNavigation();
+  const { crashReporter } = useServices();
+  const { getValue, saveValue } = useValueStorage();
+
+  const [restoredSnapshot] = useState(() => {
+    const snapshot = getValue<PropertyFormSnapshot>(SNAPSHOT_KEY);
+    return snapshot?.propertyId === propertyId ? snapshot : undefined;
+  });
+
+  const storeSnapshot = useStableCallback((snapshot: PropertyFormSnapshot | undefined) => {
+    // A photo can finish resizing after its form was discarded, and must not bring the form back.
+    const value = navigation.isFocused() ? snapshot : undefined;
+    return saveValue(SNAPSHOT_KEY, value).catch(crashReporter.reportError);
+  });
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => void storeSnapshot(undefined)),
+    [navigation, storeSnapshot]
+  );
+
+  return { restoredSnapshot, storeSnapshot };
+}
+
+/** Reopens the Property form at launch if the last process ended while it was open. */
+export function usePropertyFormRestoration(): void {
+  const navigation = useNavigation();
+  const { getValue } = useValueStorage();
+
+  const reopenForm = useStableCallback(() => {
+    const snapshot = getValue<PropertyFormSnapshot>(SNAPSHOT_KEY);
+    if (snapshot) {
+      navigation.navigate('PropertyForm', { propertyId: snapshot.propertyId });
+    }
+  });
+
+  useEffect(() => reopenForm(), [reopenForm]);
+}

@@ -1,8 +1,0 @@
-import { useStore } from 'zustand';
-
-import type { UpgradePromptState } from '../stores/upgradePromptStore';
-import { useAppData } from './useAppData';
-
-export function useUpgradePrompt(): UpgradePromptState {
-  return useStore(useAppData().upgradePromptStore);
-}
