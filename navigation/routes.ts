@@ -24,7 +24,7 @@ export type StackParamList = {
   LeadForm: { leadId?: string; initialFocus?: 'notes' | 'budget' } | undefined;
   ShortlistForm: { leadId: string };
   VisitForm: { visitId?: string; propertyId?: string; leadId?: string; date?: string } | undefined;
-  ProfileForm: undefined;
+  ProfileForm: { initialFocus?: 'phone' } | undefined;
   MiniSiteStyle: undefined;
   Plan: undefined;
   Settings: undefined;

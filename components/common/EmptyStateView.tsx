@@ -29,7 +29,7 @@ export function EmptyStateView({
     <View className={clsx('items-center justify-center gap-2 px-6 py-10', className)}>
       <View
         className={clsx('mb-3 size-28 items-center justify-center rounded-full', backgroundClass)}>
-        <Icon name={icon} size={56} color={color} />
+        <Icon name={icon} size={64} color={color} />
       </View>
       <AppText variant="title" role="heading" className="text-center">
         {title}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
 import { SHADOWS } from '../../constants/theme';
+import { AppText } from './AppText';
 import { BrandGradient } from './BrandGradient';
 import { Icon } from './Icon';
 
@@ -9,21 +10,31 @@ import { Icon } from './Icon';
 export const FLOATING_BUTTON_CLEARANCE = 96;
 
 interface FloatingButtonProps {
-  /** Read by screen readers; not displayed. */
   label: string;
+  /** By default, only screen readers get the label. */
+  isLabelVisible?: boolean;
   onPress: () => void;
 }
 
-export function FloatingButton({ label, onPress }: FloatingButtonProps): ReactElement {
+export function FloatingButton({
+  label,
+  isLabelVisible = false,
+  onPress,
+}: FloatingButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
       aria-label={label}
       onPress={() => onPress()}
       style={SHADOWS.brand}
-      className="absolute bottom-5 right-5 size-14 items-center justify-center overflow-hidden rounded-full active:opacity-70">
+      className="absolute bottom-5 right-5 h-14 min-w-14 flex-row items-center justify-center gap-1 overflow-hidden rounded-full px-3 active:opacity-70">
       <BrandGradient />
       <Icon name="add" size={30} color="onBrand" />
+      {isLabelVisible && (
+        <AppText weight="bold" color="onBrand" maxFontSizeMultiplier={1.3} className="pr-2">
+          {label}
+        </AppText>
+      )}
     </Pressable>
   );
 }

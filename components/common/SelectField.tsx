@@ -12,6 +12,7 @@ export interface SelectFieldProps extends FieldProps {
   valueText: string | null;
   placeholder?: string;
   icon?: IconName;
+  hasChevron?: boolean;
   onPress: () => void;
   /** Adds a clear button while there is a value. */
   onClear?: () => void;
@@ -22,6 +23,7 @@ export function SelectField({
   valueText,
   placeholder,
   icon,
+  hasChevron = true,
   onPress,
   onClear,
   ...fieldProps
@@ -48,7 +50,7 @@ export function SelectField({
             className="flex-1">
             {displayedText}
           </AppText>
-          {!canClear && <Icon name="chevron-down" size={18} color="muted" />}
+          {hasChevron && !canClear && <Icon name="chevron-down" size={18} color="muted" />}
         </Pressable>
         {canClear && (
           <RoundIconButton

@@ -58,6 +58,7 @@ export function NativePickerField({
       <SelectField
         {...fieldProps}
         icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
+        hasChevron={false}
         onPress={openPicker}
       />
       <Sheet
