@@ -10,7 +10,7 @@ from http import HTTPStatus
 from cachetools import LRUCache
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from doorfolio.public_pages.queries import find_site_version
+from doorfolio.public_pages.queries import SiteVersion
 from doorfolio.public_pages.rendering import Page
 from doorfolio.resources import Resources
 
@@ -23,15 +23,15 @@ page_cache: LRUCache[Hashable, Page] = LRUCache(
 
 async def get_or_render_page(
     resources: Resources,
-    agent_slug: str,
+    site_version: SiteVersion | None,
     render_inputs: Hashable,
     render: Callable[[AsyncSession], Awaitable[Page]],
 ) -> Page:
     """Return the page from the cache or from `render`.
 
-    render_inputs must hold every request value, other than agent_slug, that `render` uses.
+    render_inputs must identify the page within the account, and hold every other request value
+    that `render` uses.
     """
-    site_version = await find_site_version(resources.autocommit_engine, agent_slug)
     key = (site_version, resources.settings.public_base_url, render_inputs)
     if cached_page := page_cache.get(key):
         return cached_page

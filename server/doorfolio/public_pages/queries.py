@@ -12,9 +12,12 @@ from doorfolio.models import Agent, Property, PropertyStatus, Shortlist, Transac
 IS_AGENT_PUBLIC = Agent.deletion_requested_at.is_(None)
 IS_PROPERTY_ACTIVE = Property.status == PropertyStatus.ACTIVE
 
-SITE_VERSION_QUERY = select(Agent.id, Agent.sync_version, Agent.sync_checkpoint_id).where(
-    Agent.slug == bindparam("slug"), IS_AGENT_PUBLIC
+# Built once, because one of these is all the database work of a cached page.
+VERSION_QUERY = select(Agent.id, Agent.sync_version, Agent.sync_checkpoint_id).where(
+    IS_AGENT_PUBLIC
 )
+VERSION_BY_SLUG_QUERY = VERSION_QUERY.where(Agent.slug == bindparam("slug"))
+VERSION_BY_TOKEN_QUERY = VERSION_QUERY.join(Shortlist).where(Shortlist.token == bindparam("token"))
 
 
 class SiteVersion(NamedTuple):
@@ -28,7 +31,13 @@ class SiteVersion(NamedTuple):
 
 async def find_site_version(engine: AsyncEngine, agent_slug: str) -> SiteVersion | None:
     async with engine.connect() as connection:
-        row = (await connection.execute(SITE_VERSION_QUERY, {"slug": agent_slug})).first()
+        row = (await connection.execute(VERSION_BY_SLUG_QUERY, {"slug": agent_slug})).first()
+    return SiteVersion(*row) if row else None
+
+
+async def find_shortlist_site_version(engine: AsyncEngine, token: str) -> SiteVersion | None:
+    async with engine.connect() as connection:
+        row = (await connection.execute(VERSION_BY_TOKEN_QUERY, {"token": token})).first()
     return SiteVersion(*row) if row else None
 
 

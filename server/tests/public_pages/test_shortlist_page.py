@@ -83,6 +83,22 @@ def test_revoked_link_is_indistinguishable_from_an_unknown_one(client, agent_cli
     assert response.text == client.get("/s/unknown").text
 
 
+def test_cached_page_is_not_served_after_revocation(client, agent_client, shortlist):
+    fetch_page(client, get_path(shortlist))
+
+    patch_record(agent_client, f"/shortlists/{shortlist['id']}", {"isRevoked": True})
+
+    assert client.get(get_path(shortlist)).status_code == 404
+
+
+def test_shortlists_of_one_agent_are_cached_separately(client, agent_client, shortlist):
+    property_id = create_active_property(agent_client, title="Loft")["id"]
+    other_shortlist = create_shortlist(agent_client, propertyIds=[property_id])
+    fetch_page(client, get_path(shortlist))
+
+    assert get_card_titles(fetch_page(client, get_path(other_shortlist))) == ["Loft"]
+
+
 def test_page_marks_the_latest_answer(client, shortlist):
     post_answer(client, shortlist, "interested")
 

@@ -4,6 +4,7 @@ from fastapi import APIRouter, Request, Response
 
 from doorfolio.dependencies import AppResources
 from doorfolio.public_pages.cache import get_or_render_page
+from doorfolio.public_pages.queries import find_site_version
 from doorfolio.public_pages.responses import READ_METHODS, build_page_response
 from doorfolio.public_pages.schemas import EnquiryFormState, PathSegment, ProfileFilter
 from doorfolio.public_pages.service import render_profile_page, render_property_page
@@ -25,7 +26,8 @@ async def get_profile_page(
         enquiry=EnquiryFormState(is_sent=is_sent),
         base_url=resources.settings.public_base_url,
     )
-    page = await get_or_render_page(resources, agent_slug, (profile_filter, is_sent), render)
+    version = await find_site_version(resources.autocommit_engine, agent_slug)
+    page = await get_or_render_page(resources, version, (profile_filter, is_sent), render)
     return build_page_response(request, page)
 
 
@@ -41,7 +43,8 @@ async def get_property_page(
         enquiry=EnquiryFormState(is_sent=is_sent),
         base_url=resources.settings.public_base_url,
     )
-    page = await get_or_render_page(resources, agent_slug, (property_slug, is_sent), render)
+    version = await find_site_version(resources.autocommit_engine, agent_slug)
+    page = await get_or_render_page(resources, version, (property_slug, is_sent), render)
     response = build_page_response(request, page)
     # Set before the script posts the view, so that a quick reload is the same visitor.
     renew_visitor_cookie(request, response)

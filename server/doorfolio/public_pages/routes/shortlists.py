@@ -1,15 +1,18 @@
 from contextlib import suppress
 from datetime import timedelta
+from functools import partial
 from http import HTTPStatus
 from typing import Annotated
 
 from fastapi import APIRouter, Form, Request, Response
 from fastapi.responses import RedirectResponse
 
-from doorfolio.dependencies import AppResources, AppSettings, DatabaseSession
+from doorfolio.dependencies import AppResources, DatabaseSession
 from doorfolio.errors import NotFoundError, RateLimitError
 from doorfolio.i18n import translate
+from doorfolio.public_pages.cache import get_or_render_page
 from doorfolio.public_pages.metadata import PageMetadata
+from doorfolio.public_pages.queries import find_shortlist_site_version
 from doorfolio.public_pages.rendering import render_page
 from doorfolio.public_pages.responses import READ_METHODS, build_error_response, build_page_response
 from doorfolio.public_pages.schemas import PathSegment, ShortlistAnswerForm
@@ -25,9 +28,12 @@ router = APIRouter()
 
 @router.api_route("/s/{token}", methods=READ_METHODS)
 async def get_shortlist_page(
-    token: PathSegment, request: Request, session: DatabaseSession, settings: AppSettings
+    token: PathSegment, request: Request, resources: AppResources
 ) -> Response:
-    page = await render_shortlist_page(session, token, settings.public_base_url)
+    base_url = resources.settings.public_base_url
+    render = partial(render_shortlist_page, token=token, base_url=base_url)
+    version = await find_shortlist_site_version(resources.autocommit_engine, token)
+    page = await get_or_render_page(resources, version, token, render)
     response = build_page_response(request, page)
     response.headers["X-Robots-Tag"] = "noindex"
     return response
