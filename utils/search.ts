@@ -5,11 +5,16 @@ const PUNCTUATION = /[\p{P}\p{Cf}+]/gu;
 const LEADING_ZEROS = /^0+(?=\d)/;
 
 /**
- * Removes case, accents, punctuation and repeated spaces. Without punctuation, a phone fragment
- * such as "98888-77" is a substring of the stored number.
+ * Removes case, accents and punctuation. Without punctuation, a phone fragment such as "98888-77"
+ * is a substring of the stored number.
  */
+function normalizeCharacters(text: string): string {
+  return deburr(text).toLowerCase().replace(PUNCTUATION, '');
+}
+
+/** Removes case, accents, punctuation and repeated spaces. */
 export function normalizeSearchText(text: string): string {
-  return deburr(text).toLowerCase().replace(PUNCTUATION, '').replace(/\s+/g, ' ').trim();
+  return normalizeCharacters(text).replace(/\s+/g, ' ').trim();
 }
 
 function getSearchTerms(query: string): string[] {
@@ -31,7 +36,7 @@ export function createRecordSearch<T extends object>(
   function getSearchKey(record: T): string {
     let searchKey = searchKeys.get(record);
     if (searchKey === undefined) {
-      searchKey = normalizeSearchText(getSearchFields(record).join(' '));
+      searchKey = normalizeCharacters(getSearchFields(record).join(' '));
       searchKeys.set(record, searchKey);
     }
     return searchKey;
