@@ -5,7 +5,6 @@ import { selectSyncState } from '../sync/syncState';
 import { getAgent } from '../utils/recordMaps';
 import type { Agent, Property, RecordOf, RecordType } from '../utils/records';
 import { useAccount, useCacheState } from './useAppData';
-import { useIsOnline } from './useSync';
 
 // These hooks include pending edits. A record keeps its identity until its content changes.
 
@@ -34,9 +33,7 @@ export function useRecords<T extends RecordType>(recordType: T): readonly Record
 
 /** True while an empty list means "not loaded yet" and not "no records". */
 export function useIsFirstSyncPending(): boolean {
-  const isCacheComplete = useCacheState((state) => selectSyncState(state)?.isCacheComplete);
-  const isOnline = useIsOnline();
-  return isOnline && !isCacheComplete;
+  return useCacheState((state) => !selectSyncState(state)?.isCacheComplete);
 }
 
 /** Returns the properties in the order of `propertyIds`, omitting those not on this device. */

@@ -44,6 +44,11 @@ export function useRefusedCount(): number {
   return useCacheState((state) => state.operations.filter(isRefused).length);
 }
 
+/** Why the last sync cycle failed. Null before the first cycle and after a successful one. */
+export function useSyncErrorMessage(): string | null {
+  return useStore(useAccount().syncEngine.lastCycleStore, ({ error }) => error?.message ?? null);
+}
+
 export function useSyncActions(): SyncActions {
   const { syncEngine } = useAccount();
   return useMemo(

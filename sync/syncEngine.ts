@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
 
 import { ApiError, convertToApiError } from '../services/api/apiError';
 import type { CrashReporter, Unsubscribe } from '../services/device/deviceServices';
@@ -14,8 +15,8 @@ type CycleResult = ApiError | null;
 
 /** Runs one account's sync cycles, one at a time. */
 export class SyncEngine {
+  readonly lastCycleStore = createStore<{ error: CycleResult }>(() => ({ error: null }));
   private readonly mutex = new Mutex();
-  private readonly listeners = new Set<(error: CycleResult) => void>();
   private queuedCycle: Promise<CycleResult> | null = null;
   private arePlanLimitsLoaded = false;
 
@@ -48,8 +49,7 @@ export class SyncEngine {
 
   /** Calls `listener` after each cycle. */
   subscribe(listener: (error: CycleResult) => void): Unsubscribe {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.lastCycleStore.subscribe(({ error }) => listener(error));
   }
 
   private async runCycle(): Promise<CycleResult> {
@@ -59,7 +59,7 @@ export class SyncEngine {
       await this.loadPlanLimits();
     });
     const error = pushError ?? pullError;
-    this.listeners.forEach((listener) => listener(error));
+    this.lastCycleStore.setState({ error });
     return error;
   }
 
