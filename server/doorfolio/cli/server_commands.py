@@ -1,4 +1,5 @@
 import asyncio
+import os
 import sys
 from typing import Annotated
 
@@ -21,6 +22,9 @@ KEEP_ALIVE_TIMEOUT_SECONDS = 125
 SHUTDOWN_TIMEOUT_SECONDS = 25
 # Uvicorn kills a worker that misses this deadline, and a busy machine can miss its default.
 WORKER_HEALTH_TIMEOUT_SECONDS = 30
+# glibc returns a freed block above this size to the system. Its default threshold grows to 32 MB,
+# so a worker would keep the memory of the photos that it has decoded.
+MMAP_THRESHOLD_BYTES = 2 * 1024 * 1024
 
 app = typer.Typer()
 
@@ -40,6 +44,8 @@ def run_server(
 ) -> None:
     """Serve the API and the public pages, and run the maintenance jobs on a timer."""
     settings = _load_usable_settings()
+    # Read by each worker process when it starts.
+    os.environ.setdefault("MALLOC_MMAP_THRESHOLD_", str(MMAP_THRESHOLD_BYTES))
     uvicorn.run(
         "doorfolio.main:create_production_app",
         factory=True,
