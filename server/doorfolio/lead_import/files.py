@@ -28,9 +28,11 @@ def read_contact_file(content: bytes, column_fields: list[LeadImportField] | Non
 
 
 def _decode_text(content: bytes) -> str:
-    decoding = from_bytes(content, cp_isolation=TEXT_ENCODINGS).best()
+    # A one-byte sample turns off the scoring that reads UTF-8 "NÚÑEZ" as Windows-1252.
+    decoding = from_bytes(content, cp_isolation=TEXT_ENCODINGS, steps=1, chunk_size=1).best()
     if decoding is None or "\x00" in str(decoding):
-        raise InvalidFileError(translate("This file can't be read. Save it as CSV, XLSX or vCard."))
+        message = translate("This file can't be read. Save it as XLSX, CSV UTF-8 or vCard.")
+        raise InvalidFileError(message)
     return str(decoding)
 
 

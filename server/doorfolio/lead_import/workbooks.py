@@ -88,7 +88,8 @@ def _format_cell(value: object) -> str:
         return ""
     if isinstance(value, int | float) and _is_rounded_number(value):
         return f"{value:.5E}"
-    return str(value)
+    # Excel escapes the carriage returns of pasted text, and openpyxl returns the escape.
+    return str(value).replace("_x000D_", "")
 
 
 def _is_rounded_number(number: float) -> bool:

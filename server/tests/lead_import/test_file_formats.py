@@ -28,6 +28,16 @@ def test_import_reads_any_usual_encoding(agent_client, encoding):
     assert import_contacts(agent_client, CLEAN_CSV.encode(encoding)) == EXPECTED_CONTACTS
 
 
+@pytest.mark.parametrize(
+    ("name", "encoding"),
+    [("ÂNGELA NÚÑEZ", "utf-8"), ("ÍRIS CONCEIÇÃO ASSUNÇÃO", "cp1252")],
+)
+def test_import_keeps_the_accents_of_a_short_file(agent_client, name, encoding):
+    content = f"NOME;TELEFONE;OBS\r\n{name};(31) 988887777;\r\n".encode(encoding)
+
+    assert import_contacts(agent_client, content) == [(name, "+5531988887777")]
+
+
 @pytest.mark.parametrize("line_ending", ["\r\n", "\r", "\n\n", "\n,\n"])
 def test_import_reads_any_row_separator(agent_client, line_ending):
     assert import_contacts(agent_client, CLEAN_CSV.replace("\n", line_ending)) == EXPECTED_CONTACTS
@@ -50,6 +60,14 @@ def test_import_reads_numeric_phone_cells_of_workbook(agent_client):
     ]
 
     assert import_contacts(agent_client, build_workbook(Clientes=rows)) == EXPECTED_CONTACTS
+
+
+def test_import_reads_escaped_line_break_of_workbook(agent_client):
+    rows = [["Name", "Phone", "Notes"], ["Ana", "31988887777", "Sunny_x000D_\nQuiet"]]
+
+    [lead] = import_leads(agent_client, build_workbook(Clients=rows))
+
+    assert lead["notes"] == "Sunny\nQuiet"
 
 
 def test_import_reports_skipped_worksheets(agent_client):
@@ -113,7 +131,7 @@ def test_import_refuses_long_worksheet_before_loading_the_workbook(agent_client,
     [
         (b"", "There are no leads"),
         (b"Name,Phone\n", "There are no leads"),
-        (b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1" + bytes(range(256)), "Save it as CSV, XLSX or vCard"),
+        (b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1" + bytes(range(256)), "Save it as XLSX, CSV UTF-8"),
         (b"PK\x03\x04truncated", "This spreadsheet can't be opened"),
         (b'Name,Phone\n"Ana,31988887777\nBia,31977776666\n', "Row 2 has a quotation mark"),
         (b"BEGIN:VCARD\nVERSION:3.0\nFN:Ana\n", "Contact 1 in this file is damaged"),
