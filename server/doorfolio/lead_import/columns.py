@@ -8,10 +8,7 @@ from doorfolio.i18n import translate
 from doorfolio.lead_import.contacts import RawContact
 from doorfolio.lead_import.schemas import LeadImportColumn, LeadImportField
 from doorfolio.lead_import.tables import Row, Table
-from doorfolio.lead_import.vocabulary import recognize_header
-
-NAME_FIELDS = {LeadImportField.NAME, LeadImportField.FIRST_NAME, LeadImportField.LAST_NAME}
-CONTACT_FIELDS = {LeadImportField.PHONE, LeadImportField.EMAIL}
+from doorfolio.lead_import.vocabulary import CONTACT_FIELDS, NAME_FIELDS, recognize_headers
 
 
 def map_columns(
@@ -20,7 +17,7 @@ def map_columns(
     """Give each column the agent's choice from column_fields, else what its header suggests."""
     column_count = max(len(row.cells) for row in [table.header, *table.rows])
     headers = [table.header.get_cell(index) for index in range(column_count)]
-    fields = column_fields or [recognize_header(header) for header in headers]
+    fields = column_fields or recognize_headers(headers)
     if len(fields) != column_count:
         raise InvalidInputError({"columnFields": translate("Choose what each column holds.")})
     return [

@@ -12,7 +12,7 @@ from doorfolio.lead_import.errors import (
     enforce_row_limit,
 )
 from doorfolio.lead_import.schemas import LeadImportField
-from doorfolio.lead_import.vocabulary import recognize_header
+from doorfolio.lead_import.vocabulary import recognize_headers
 
 HEADER_SEARCH_ROW_COUNT = 20
 MIN_HEADER_FIELD_COUNT = 2
@@ -80,7 +80,7 @@ def _has_contact_details(row: Row) -> bool:
 
 
 def _count_header_fields(row: Row) -> int:
-    return len({recognize_header(cell) for cell in row.cells} - {LeadImportField.IGNORE})
+    return len(set(recognize_headers(row.cells)) - {LeadImportField.IGNORE})
 
 
 def _count_filled_cells(row: Row) -> int:

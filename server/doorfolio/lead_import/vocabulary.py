@@ -1,7 +1,7 @@
 """Recognises column headers and cell values in English, Portuguese and Spanish."""
 
 import re
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from functools import lru_cache
 from typing import TypeVar
 
@@ -13,10 +13,13 @@ from doorfolio.models import LeadInterest, LeadStatus
 MeaningT = TypeVar("MeaningT")
 
 MAX_LABEL_LENGTH = 60
+NAME_FIELDS = {LeadImportField.NAME, LeadImportField.FIRST_NAME, LeadImportField.LAST_NAME}
+CONTACT_FIELDS = {LeadImportField.PHONE, LeadImportField.EMAIL}
 
 # These leave a header's meaning unchanged: "Nome do cliente", "Phone 1 - Value", "Home phone".
 HEADER_QUALIFIER_PATTERN = re.compile(
-    r"\b(?:of|do|da|de|del|or|ou|o|s|n|no|client|cliente|customer|lead|contact|contato|contacto"
+    r"\b(?:of|do|da|de|del|para|or|ou|o|s|n|no|your|seu|tu|su"
+    r"|client|cliente|customer|lead|contact|contato|contacto"
     r"|interessado|interesado|value|number|numero|address|endereco|direccion|primary|principal"
     r"|secondary|secundario|other|outro|otro|home|residencial|particular|personal|pessoal|work"
     r"|business|comercial|trabalho|trabajo|fixo|fijo|full|completo|electronico|eletronico)\b"
@@ -25,16 +28,16 @@ PHONE_WORD = (
     r"(?:phones?|telephone|tel|mobile|cell|telefones?|fone|cel|celular|telefonos?|movil|whats ?app)"
 )
 HEADER_PATTERNS = {
+    LeadImportField.IGNORE: r"(?:business|other) name|(?:nome|nombre) comercial",
     LeadImportField.NAME: (
-        r"names?|nomes?|nombres?|client|cliente|customer|lead|interessado|interesado"
-        r"|nome e sobrenome|nombres? y apellidos?"
+        r"(?:full|display )?names?|nomes?|nombres?|nome e sobrenome|nombres? y apellidos?"
     ),
     LeadImportField.FIRST_NAME: r"(?:first|given) ?name|primeiro nome|primer nombre|nombre pila",
     LeadImportField.MIDDLE_NAME: r"(?:middle|additional) ?name|nome meio|segundo (?:nome|nombre)",
     LeadImportField.LAST_NAME: (
         r"(?:last|family) ?name|surname|sobrenome|ultimo nome|(?:primer |segundo )?apellidos?"
     ),
-    LeadImportField.PHONE: rf"{PHONE_WORD}(?: ?{PHONE_WORD})?(?: com ddd)?",
+    LeadImportField.PHONE: rf"(?:ddd )?{PHONE_WORD}(?:number| ?{PHONE_WORD})?(?: com ddd)?",
     LeadImportField.AREA_CODE: r"area code|ddd|codigo area|lada",
     LeadImportField.EMAIL: r"(?:e ?)?mails?|correo|correio",
     LeadImportField.INTEREST: r"interest|interesse|interes",
@@ -44,6 +47,9 @@ HEADER_PATTERNS = {
         r"|comentarios?|mensagem|mensaje"
     ),
 }
+# These can also head an id or a company, so they count only if no other column has the field.
+AMBIGUOUS_NAME_PATTERN = re.compile(r"cliente?|customer|lead|interess?ado|contact|contac?to")
+AMBIGUOUS_PHONE_PATTERN = re.compile(r"contact|contac?to|(?:contact )?number|numero")
 INTEREST_PATTERNS = {
     LeadInterest.BUY: r"buy|buyer|buying|sale|compra|comprar|comprador|venda|venta",
     LeadInterest.RENT: r"rent|renting|rental|aluguel|alugar|locacao|alquiler|alquilar|renta",
@@ -59,14 +65,15 @@ STATUS_PATTERNS = {
 }
 
 
-def recognize_header(header: str) -> LeadImportField:
-    label = _normalize_label(header)
-    unqualified_label = " ".join(HEADER_QUALIFIER_PATTERN.sub(" ", label).split())
-    return (
-        _match_label(label, HEADER_PATTERNS)
-        or _match_label(unqualified_label, HEADER_PATTERNS)
-        or LeadImportField.IGNORE
-    )
+def recognize_headers(headers: Sequence[str]) -> list[LeadImportField]:
+    labels = [_normalize_label(header) for header in headers]
+    fields = [_match_header(label) for label in labels]
+    for index, label in enumerate(labels):
+        if NAME_FIELDS.isdisjoint(fields) and AMBIGUOUS_NAME_PATTERN.fullmatch(label):
+            fields[index] = LeadImportField.NAME
+        elif CONTACT_FIELDS.isdisjoint(fields) and AMBIGUOUS_PHONE_PATTERN.fullmatch(label):
+            fields[index] = LeadImportField.PHONE
+    return fields
 
 
 def recognize_interest(text: str) -> LeadInterest | None:
@@ -75,6 +82,15 @@ def recognize_interest(text: str) -> LeadInterest | None:
 
 def recognize_status(text: str) -> LeadStatus | None:
     return _match_label(_normalize_label(text), STATUS_PATTERNS)
+
+
+def _match_header(label: str) -> LeadImportField:
+    unqualified_label = " ".join(HEADER_QUALIFIER_PATTERN.sub(" ", label).split())
+    return (
+        _match_label(label, HEADER_PATTERNS)
+        or _match_label(unqualified_label, HEADER_PATTERNS)
+        or LeadImportField.IGNORE
+    )
 
 
 def _normalize_label(text: str) -> str:

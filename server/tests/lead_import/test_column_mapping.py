@@ -1,6 +1,6 @@
 import pytest
 
-from doorfolio.lead_import.vocabulary import recognize_header
+from doorfolio.lead_import.vocabulary import recognize_headers
 from tests.support.lead_import import import_leads, post_lead_file
 
 UNKNOWN_HEADERS_CSV = "Who,Reach at\nAna Lima,31988887777\n"
@@ -15,15 +15,31 @@ UNKNOWN_HEADERS_CSV = "Who,Reach at\nAna Lima,31988887777\n"
         ("Teléfono móvil", "phone"),
         ("Celular / WhatsApp", "phone"),
         ("Phone 2 - Value", "phone"),
+        ("Telefone para contato", "phone"),
         ("Correo electrónico", "email"),
         ("Observações", "notes"),
         ("Phone 1 - Label", "ignore"),
+        ("Business Name", "ignore"),
         ("Home Fax", "ignore"),
         ("campaign_name", "ignore"),
     ],
 )
-def test_recognize_header_returns_field(header, expected_field):
-    assert recognize_header(header) == expected_field
+def test_header_is_recognized(header, expected_field):
+    assert recognize_headers([header]) == [expected_field]
+
+
+@pytest.mark.parametrize(
+    ("headers", "expected_fields"),
+    [
+        (["Cliente", "Fone"], ["name", "phone"]),
+        (["Lead #", "Name"], ["ignore", "name"]),
+        (["Contato", "Telefone"], ["name", "phone"]),
+        (["Nome", "Contato"], ["name", "phone"]),
+        (["Número", "Celular"], ["ignore", "phone"]),
+    ],
+)
+def test_ambiguous_header_fills_only_a_missing_field(headers, expected_fields):
+    assert recognize_headers(headers) == expected_fields
 
 
 @pytest.mark.parametrize(
