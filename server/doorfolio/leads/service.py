@@ -15,7 +15,7 @@ from doorfolio.sync.versions import mark_changed
 
 
 async def create_lead(operation: Operation, body: LeadCreate) -> Lead:
-    lead = await writes.find_target_record(operation, Lead, body.id)
+    lead = await writes.find_created_record(operation, Lead, body.id)
     if lead is None:
         reserve_quota(operation.agent, Lead)
         lead = await writes.build_record(operation, Lead, body.id)

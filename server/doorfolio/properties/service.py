@@ -16,7 +16,7 @@ from doorfolio.sync.operations import Operation
 
 
 async def create_property(operation: Operation, body: PropertyCreate) -> Property:
-    property_ = await writes.find_target_record(operation, Property, body.id)
+    property_ = await writes.find_created_record(operation, Property, body.id)
     if property_ is None:
         await enforce_property_limit(operation.session, operation.agent)
         property_ = await writes.build_record(operation, Property, body.id)

@@ -22,7 +22,7 @@ from doorfolio.sync.versions import lock_agent, mark_changed
 
 
 async def create_shortlist(operation: Operation, body: ShortlistCreate) -> Shortlist:
-    shortlist = await writes.find_target_record(operation, Shortlist, body.id)
+    shortlist = await writes.find_created_record(operation, Shortlist, body.id)
     if shortlist is None:
         shortlist = await writes.build_record(operation, Shortlist, body.id)
         shortlist.answers = []

@@ -40,38 +40,34 @@ class RecordDeletedError(NotFoundError):
         self.code = "record_deleted"
 
 
-async def find_target_record(
+class IdConflictError(ConflictError):
+    """The record id or the idempotency key belongs to another record."""
+
+    def __init__(self) -> None:
+        super().__init__({"id": translate("This couldn't be saved. Create it again.")})
+
+
+async def find_created_record(
     operation: Operation, model: type[RecordT], record_id: UUID
 ) -> RecordT | None:
-    """Return the record that operation writes, or None if the agent never had record_id.
-
-    Raise RecordDeletedError for a deleted id: a deletion beats any edit and any later create.
-    """
-    session, agent_id = operation.session, operation.agent.id
+    """Return the record that an earlier attempt of this create stored, if there was one."""
     # A replayed create without a client id arrives with a newly generated record_id.
-    target_id = operation.replayed_record_id or record_id
-    record = await find_record(session, model, agent_id, target_id)
-    if record is None and await find_tombstone(session, model, agent_id, target_id):
-        raise RecordDeletedError
-    return record
+    return await _find_target_record(operation, model, operation.replayed_record_id or record_id)
 
 
 async def get_target_record(operation: Operation, model: type[RecordT], record_id: UUID) -> RecordT:
-    record = await find_target_record(operation, model, record_id)
+    record = await _find_target_record(operation, model, record_id)
     if record is None:
         raise NotFoundError
     return record
 
 
 async def build_record(operation: Operation, model: type[RecordT], record_id: UUID) -> RecordT:
-    """Return an empty record for save_record to fill and insert.
-
-    Raise ConflictError if record_id or the idempotency key belongs to some other record.
-    """
+    """Return an empty record for save_record to fill and insert."""
     is_key_used = operation.replayed_record_id is not None
     is_id_used = await operation.session.scalar(select(exists().where(model.id == record_id)))
     if is_key_used or is_id_used:
-        raise ConflictError({"id": translate("This couldn't be saved. Create it again.")})
+        raise IdConflictError
     return model(id=record_id, agent_id=operation.agent.id, field_edit_times={})
 
 
@@ -85,7 +81,7 @@ async def save_record(
 
     apply_changes assigns the other fields and validates the merged row.
     """
-    if _is_replay(operation, row, body):
+    if _is_replay(operation, row.id) or _is_repeated_create(operation, row, body):
         return row
     changes = {
         name: value
@@ -116,7 +112,7 @@ async def delete_record(
     cascade_deletion: Callable[[Operation, RecordT], Awaitable[None]] | None = None,
 ) -> None:
     """Delete a record, after cascade_deletion has updated whatever depends on it."""
-    if operation.replayed_record_id is not None:
+    if _is_replay(operation, record_id):
         return
     record = await get_target_record(operation, model, record_id)
     if cascade_deletion is not None:
@@ -141,11 +137,28 @@ async def replace_with_tombstones(operation: Operation, *records: Record) -> Non
         )
 
 
-def _is_replay(operation: Operation, row: VersionedRow, body: RequestModel) -> bool:
-    if operation.idempotency_key is None:
-        # Without a key, only a create can be recognised: its id is already stored.
-        return isinstance(body, RecordCreate) and row in operation.session
-    return operation.replayed_record_id is not None
+async def _find_target_record(
+    operation: Operation, model: type[RecordT], record_id: UUID
+) -> RecordT | None:
+    """Raise RecordDeletedError for a deleted id: a deletion beats any edit and any later create."""
+    session, agent_id = operation.session, operation.agent.id
+    record = await find_record(session, model, agent_id, record_id)
+    if record is None and await find_tombstone(session, model, agent_id, record_id):
+        raise RecordDeletedError
+    return record
+
+
+def _is_replay(operation: Operation, record_id: UUID) -> bool:
+    """Return whether the idempotency key was already applied, which must be to record_id."""
+    if operation.replayed_record_id not in (None, record_id):
+        raise IdConflictError
+    return operation.replayed_record_id == record_id
+
+
+def _is_repeated_create(operation: Operation, row: VersionedRow, body: RequestModel) -> bool:
+    """Without an idempotency key, a create is recognized by its id, which is already stored."""
+    is_keyless_create = operation.idempotency_key is None and isinstance(body, RecordCreate)
+    return is_keyless_create and row in operation.session
 
 
 def _flatten_body(body: RequestModel) -> Changes:

@@ -13,7 +13,7 @@ from doorfolio.visits.schemas import VisitCreate, VisitUpdate
 
 
 async def create_visit(operation: Operation, body: VisitCreate) -> Visit:
-    visit = await writes.find_target_record(operation, Visit, body.id)
+    visit = await writes.find_created_record(operation, Visit, body.id)
     if visit is None:
         _reject_past_start(body.start_at, operation.edited_at)
         reserve_quota(operation.agent, Visit)

@@ -1,5 +1,7 @@
 from uuid import uuid4
 
+import pytest
+
 from tests.support.live_server import run_concurrently
 from tests.support.photos import upload_photo
 from tests.support.records import (
@@ -111,5 +113,16 @@ def test_create_rejects_key_used_for_another_record_type(agent_client):
     post_record(agent_client, "/leads", LEAD_FIELDS, headers)
 
     response = agent_client.post("/properties", json={"title": "Loft"}, headers=headers)
+
+    assert response.status_code == 409
+
+
+@pytest.mark.parametrize("method", ["PATCH", "DELETE"])
+def test_write_rejects_key_used_for_another_record(agent_client, method):
+    headers = build_operation_headers()
+    post_record(agent_client, "/leads", LEAD_FIELDS, headers)
+    path = f"/leads/{create_lead(agent_client)['id']}"
+
+    response = agent_client.request(method, path, json={"notes": "Edited"}, headers=headers)
 
     assert response.status_code == 409
