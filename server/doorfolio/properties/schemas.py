@@ -37,6 +37,7 @@ class AddressUpdate(RequestModel):
 class PropertyFields(RequestModel):
     description: Description | MISSING = MISSING
     property_type: PropertyType | MISSING = MISSING
+    status: PropertyStatus | MISSING = MISSING
     transaction: TransactionType | MISSING | None = MISSING
     sale_price: Price | MISSING | None = MISSING
     rent_price: Price | MISSING | None = MISSING
@@ -55,7 +56,6 @@ class PropertyCreate(PropertyFields, RecordCreate):
 
 class PropertyUpdate(PropertyFields):
     title: Title | MISSING = MISSING
-    status: PropertyStatus | MISSING = MISSING
     photo_order: IdList | MISSING = MISSING
 
 

@@ -20,6 +20,7 @@ async def create_property(operation: Operation, body: PropertyCreate) -> Propert
     if property_ is None:
         await enforce_property_limit(operation.session, operation.agent)
         property_ = await writes.build_record(operation, Property, body.id)
+        property_.status = PropertyStatus.DRAFT
         property_.currency = operation.agent.currency
         property_.photos = []
     return await writes.save_record(operation, property_, body, _apply_changes)

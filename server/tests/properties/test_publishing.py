@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.records import (
+    PUBLISHABLE_PROPERTY_FIELDS,
     create_active_property,
     create_draft_property,
     create_inactive_property,
@@ -56,6 +57,12 @@ def test_publish_rejects_missing_field(agent_client, fields, expected_field):
     draft = create_draft_property(agent_client, photo_count=1, **fields)
 
     assert get_invalid_fields(patch_status(agent_client, draft, "active")) == {expected_field}
+
+
+def test_new_property_cannot_be_active_because_it_has_no_photo(agent_client):
+    body = PUBLISHABLE_PROPERTY_FIELDS | {"status": "active"}
+
+    assert get_invalid_fields(agent_client.post("/properties", json=body)) == {"photos"}
 
 
 def test_publish_reports_all_missing_fields_at_once(agent_client):
