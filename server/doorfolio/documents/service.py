@@ -14,6 +14,7 @@ from doorfolio.models import Agent, Property, PropertyStatus, ThemeMode
 from doorfolio.public_pages.palette import build_palette
 from doorfolio.public_pages.presenters import build_public_agent, build_public_property
 from doorfolio.resources import Resources
+from doorfolio.storage import MediaStorage
 from doorfolio.sync.reads import get_record
 from doorfolio.urls import build_property_url
 
@@ -41,8 +42,10 @@ async def create_owner_report(resources: Resources, agent: Agent, property_id: U
 async def _load_listing(
     resources: Resources, agent: Agent, property_: Property, *, max_photos: int
 ) -> Listing:
-    storage, agent_photo_key = resources.storage, agent.photo_storage_key
     photo_keys = [photo.storage_key for photo in property_.photos[:max_photos]]
+    agent_photo, *photos = await asyncio.gather(
+        *(_read_photo(resources.storage, key) for key in [agent.photo_storage_key, *photo_keys])
+    )
     base_url = resources.settings.public_base_url
     return Listing(
         agent=build_public_agent(agent),
@@ -51,6 +54,14 @@ async def _load_listing(
         # Paper is white, whatever the mode of the mini-site.
         palette=build_palette(agent.theme_primary, agent.theme_accent, ThemeMode.LIGHT),
         locale=get_format_locale(agent),
-        photos=await asyncio.gather(*map(storage.read_file, photo_keys)),
-        agent_photo=await storage.read_file(agent_photo_key) if agent_photo_key else None,
+        photos=[photo for photo in photos if photo],
+        agent_photo=agent_photo,
     )
+
+
+async def _read_photo(storage: MediaStorage, storage_key: str | None) -> bytes | None:
+    try:
+        return await storage.read_file(storage_key) if storage_key else None
+    except FileNotFoundError:
+        # Another device can remove a photo after its row has been read.
+        return None

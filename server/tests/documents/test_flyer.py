@@ -156,6 +156,13 @@ def test_inactive_property_without_photo_or_price_has_a_flyer(agent_client):
     assert "Garden flat" in download_flyer(agent_client, property_).text
 
 
+def test_missing_photo_file_does_not_abort_the_flyer(agent_client, media_directory):
+    property_ = create_active_property(agent_client, title="Garden flat")
+    (media_directory / property_["photos"][0]["storageKey"]).unlink()
+
+    assert "Garden flat" in download_flyer(agent_client, property_).text
+
+
 def test_draft_has_no_flyer(agent_client):
     draft = create_draft_property(agent_client)
 
