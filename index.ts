@@ -2,17 +2,17 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from './App';
-import { getApiBaseUrl, getBugsnagApiKey } from './config/environment';
+import { readApiUrl, readBugsnagApiKey } from './config/environment';
 import type { AppServices } from './services/appServices';
 import { createInvoiceBillingService } from './services/billing/invoiceBillingService';
 import { openDeviceDatabase } from './services/database/deviceDatabase';
 import { createDeviceServices } from './services/device/createDeviceServices';
 
-const deviceServices = createDeviceServices({ bugsnagApiKey: getBugsnagApiKey() });
+const deviceServices = createDeviceServices({ bugsnagApiKey: readBugsnagApiKey() });
 
 const services: AppServices = {
   ...deviceServices,
-  apiBaseUrl: getApiBaseUrl(),
+  apiBaseUrl: readApiUrl(),
   database: openDeviceDatabase(),
   createBillingService: (api) => createInvoiceBillingService(api, deviceServices.linking),
 };

@@ -3,7 +3,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from '../App';
-import { getApiBaseUrl } from '../config/environment';
+import { readApiUrl } from '../config/environment';
 import type { AppServices } from '../services/appServices';
 import { openDeviceDatabase } from '../services/database/deviceDatabase';
 import { createDeviceServices } from '../services/device/createDeviceServices';
@@ -11,7 +11,7 @@ import { FakeBilling } from './FakeBilling';
 
 const services: AppServices = {
   ...createDeviceServices({ bugsnagApiKey: null }),
-  apiBaseUrl: getApiBaseUrl(),
+  apiBaseUrl: readApiUrl(),
   database: openDeviceDatabase(),
   createBillingService: (api, client) => new FakeBilling(api, client),
 };

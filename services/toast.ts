@@ -11,7 +11,7 @@ function presentToast(type: keyof typeof VISIBILITY_TIME_MS, message: string): v
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-export function showToast(message: string): void {
+export function showSuccessToast(message: string): void {
   presentToast('success', message);
 }
 

@@ -2,7 +2,7 @@ import { getFixedT } from 'i18next';
 import compact from 'lodash/compact';
 
 import type { LocalNotification } from '../services/device/deviceServices';
-import { formatDate } from '../utils/dateFormat';
+import { formatLocalDate } from '../utils/dateFormat';
 import { getFormatLocale } from '../utils/languages';
 import { getAgent, type RecordMaps } from '../utils/recordMaps';
 import { planReminders, type Reminder } from '../utils/visits/reminderPlan';
@@ -28,7 +28,7 @@ function formatReminder(
     return { title: t('followUpTitle', { name: reminder.record.name }), body: t('followUpBody') };
   }
   const { startAt, propertyId, leadId } = reminder.record;
-  const time = formatDate(new Date(startAt), 'time', getFormatLocale(locale, countryCode));
+  const time = formatLocalDate(new Date(startAt), 'time', getFormatLocale(locale, countryCode));
   const propertyTitle = propertyId && records.property.get(propertyId)?.title;
   const leadName = leadId && records.lead.get(leadId)?.name;
   return { title: t('visitTitle', { time }), body: compact([propertyTitle, leadName]).join(' · ') };

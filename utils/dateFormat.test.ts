@@ -2,12 +2,12 @@
  * @jest-environment ./tests/support/timeZoneEnvironment.ts
  * @jest-environment-options {"timeZone": "America/Sao_Paulo"}
  */
-import { formatDate, formatLocalDay } from './dateFormat';
+import { formatLocalDate, formatLocalDay } from './dateFormat';
 
 const LOCAL_EVENING = new Date('2027-03-11T00:30:00Z');
 
 it('formats a time in the time zone of the device', () => {
-  expect(formatDate(LOCAL_EVENING, 'time', 'pt-BR')).toBe('21:30');
+  expect(formatLocalDate(LOCAL_EVENING, 'time', 'pt-BR')).toBe('21:30');
 });
 
 it.each([
@@ -15,7 +15,7 @@ it.each([
   ['pt-BR', 'quarta-feira, 10 de março'],
   ['es-MX', 'miércoles, 10 de marzo'],
 ])('formats the local day in %s', (locale, expected) => {
-  expect(formatDate(LOCAL_EVENING, 'longWeekdayDate', locale)).toBe(expected);
+  expect(formatLocalDate(LOCAL_EVENING, 'longWeekdayDate', locale)).toBe(expected);
 });
 
 it('names the weekday of a day in the current year', () => {

@@ -24,7 +24,7 @@ export type DateStyle = keyof typeof DATE_STYLES;
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
 
 /** Formats `date` in the device's time zone. */
-export function formatDate(date: Date, style: DateStyle, locale: string): string {
+export function formatLocalDate(date: Date, style: DateStyle, locale: string): string {
   // A formatter keeps the time zone it was built in; the offset replaces it after a zone change.
   const cacheKey = `${locale} ${style} ${date.getTimezoneOffset()}`;
   let formatter = formatterCache.get(cacheKey);
@@ -39,5 +39,5 @@ export function formatDate(date: Date, style: DateStyle, locale: string): string
 export function formatLocalDay(day: LocalDay, today: LocalDay, locale: string): string {
   const date = parseLocalDay(day);
   const isCurrentYear = date.getFullYear() === parseLocalDay(today).getFullYear();
-  return formatDate(date, isCurrentYear ? 'shortWeekdayDate' : 'date', locale);
+  return formatLocalDate(date, isCurrentYear ? 'shortWeekdayDate' : 'date', locale);
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatLocale } from '../../hooks/useFormatLocale';
-import { formatDate } from '../../utils/dateFormat';
+import { formatLocalDate } from '../../utils/dateFormat';
 import { parseLocalDay, type LocalDay } from '../../utils/localDays';
 import { AppText } from '../common/AppText';
 import { RoundIconButton } from '../common/RoundIconButton';
@@ -22,7 +22,7 @@ export function MonthHeader({ day, onChangeMonth }: MonthHeaderProps): ReactElem
   return (
     <View className="flex-row items-center pl-6 pr-3">
       <AppText variant="title" role="heading" className="flex-1">
-        {upperFirst(formatDate(parseLocalDay(day), 'monthYear', locale))}
+        {upperFirst(formatLocalDate(parseLocalDay(day), 'monthYear', locale))}
       </AppText>
       <RoundIconButton
         icon="chevron-back"

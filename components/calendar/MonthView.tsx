@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useFormatLocale } from '../../hooks/useFormatLocale';
 import { useIsFirstSyncPending, useRecords } from '../../hooks/useRecords';
-import { formatDate } from '../../utils/dateFormat';
+import { formatLocalDate } from '../../utils/dateFormat';
 import { parseLocalDay, type LocalDay } from '../../utils/localDays';
 import type { Visit } from '../../utils/records';
 import {
@@ -86,7 +86,7 @@ function DayHeading({ day, agenda }: { day: LocalDay; agenda: DayAgenda }): Reac
   return (
     <View className="mx-6 mt-2 flex-row flex-wrap items-baseline justify-between gap-x-3 border-t border-border pb-3 pt-4">
       <AppText variant="header" role="heading">
-        {upperFirst(formatDate(parseLocalDay(day), 'longWeekdayDate', locale))}
+        {upperFirst(formatLocalDate(parseLocalDay(day), 'longWeekdayDate', locale))}
       </AppText>
       <AppText variant="small" color="muted">
         {formatAgendaCounts(agenda, t)}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useFormatLocale } from '../../hooks/useFormatLocale';
-import { formatDate } from '../../utils/dateFormat';
+import { formatLocalDate } from '../../utils/dateFormat';
 import { addLocalDays, parseLocalDay } from '../../utils/localDays';
 import { AppText } from '../common/AppText';
 
@@ -26,7 +26,7 @@ export function WeekdayRow({ firstDay }: { firstDay: number }): ReactElement {
           maxFontSizeMultiplier={1.3}
           numberOfLines={1}
           className="flex-1 text-center">
-          {formatDate(parseLocalDay(day), 'weekday', locale)}
+          {formatLocalDate(parseLocalDay(day), 'weekday', locale)}
         </AppText>
       ))}
     </View>

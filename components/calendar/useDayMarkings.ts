@@ -6,7 +6,7 @@ import type { CalendarProps } from 'react-native-calendars';
 
 import { useColorTokens } from '../../hooks/useColorTokens';
 import { useFormatLocale } from '../../hooks/useFormatLocale';
-import { formatDate } from '../../utils/dateFormat';
+import { formatLocalDate } from '../../utils/dateFormat';
 import { parseLocalDay, type LocalDay } from '../../utils/localDays';
 import type { MonthAgenda } from '../../utils/visits/calendarMonth';
 import { formatAgendaCounts } from '../../utils/visits/visitFormat';
@@ -31,7 +31,7 @@ export function useDayMarkings(
           color: status === 'scheduled' ? colors.primary : colors.muted,
         }));
         const followUpDot = { key: 'followUps', color: colors.warning };
-        const dayName = formatDate(parseLocalDay(day), 'longWeekdayDate', locale);
+        const dayName = formatLocalDate(parseLocalDay(day), 'longWeekdayDate', locale);
         return {
           today: day === today,
           dots: agenda.followUps.length > 0 ? [...visitDots, followUpDot] : visitDots,

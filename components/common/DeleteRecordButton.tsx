@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRecordActions } from '../../hooks/useRecords';
-import { showFailureToast, showToast } from '../../services/toast';
+import { showFailureToast, showSuccessToast } from '../../services/toast';
 import { ActionButton } from './ActionButton';
 import { ConfirmDialog } from './ConfirmDialog';
 
@@ -33,7 +33,10 @@ export function DeleteRecordButton({
   function confirmDeletion(): void {
     setIsConfirming(false);
     onLeave();
-    deleteRecord(recordType, recordId).then(() => showToast(successMessage), showFailureToast);
+    deleteRecord(recordType, recordId).then(
+      () => showSuccessToast(successMessage),
+      showFailureToast
+    );
   }
 
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { useServices } from '../../hooks/useServices';
-import { showFailureToast, showToast } from '../../services/toast';
+import { showFailureToast, showSuccessToast } from '../../services/toast';
 import { addPreviewParameter, formatUrl } from '../../utils/publicUrls';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
@@ -27,7 +27,7 @@ export function PublicLinkCard({ title, url, onShare }: PublicLinkCardProps): Re
   }
 
   function copyLink(): void {
-    clipboard.copyText(url).then(() => showToast(t('linkCopied')), showFailureToast);
+    clipboard.copyText(url).then(() => showSuccessToast(t('linkCopied')), showFailureToast);
   }
 
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useFormatLocale } from '../../hooks/useFormatLocale';
-import { formatDate } from '../../utils/dateFormat';
+import { formatLocalDate } from '../../utils/dateFormat';
 import { NativePickerField, type PickerFieldLabelProps } from './NativePickerField';
 
 interface TimeFieldProps extends PickerFieldLabelProps {
@@ -12,6 +12,6 @@ interface TimeFieldProps extends PickerFieldLabelProps {
 
 export function TimeField(props: TimeFieldProps): ReactElement {
   const locale = useFormatLocale();
-  const valueText = formatDate(props.value, 'time', locale);
+  const valueText = formatLocalDate(props.value, 'time', locale);
   return <NativePickerField {...props} mode="time" valueText={valueText} />;
 }

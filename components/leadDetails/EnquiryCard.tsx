@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useMarkEnquiryRead } from '../../hooks/leads/useEnquiries';
 import { useFormatLocale } from '../../hooks/useFormatLocale';
 import { getChangedFields } from '../../utils/changedFields';
-import { formatDate } from '../../utils/dateFormat';
+import { formatLocalDate } from '../../utils/dateFormat';
 import type { Enquiry, Lead } from '../../utils/records';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -31,7 +31,7 @@ export function EnquiryCard({ enquiry, lead }: EnquiryCardProps): ReactElement {
     <Card className="gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <AppText variant="caption" color="muted">
-          {formatDate(new Date(enquiry.createdAt), 'dateTime', locale)}
+          {formatLocalDate(new Date(enquiry.createdAt), 'dateTime', locale)}
         </AppText>
         {wasUnread && <StatusPill label={t('enquiries.unread')} tone="primary" />}
       </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatLocale } from '../../hooks/useFormatLocale';
-import { formatDate } from '../../utils/dateFormat';
+import { formatLocalDate } from '../../utils/dateFormat';
 import type { Lead } from '../../utils/records';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
@@ -12,7 +12,7 @@ import { PendingMark } from '../sync/PendingMark';
 export function LeadHeader({ lead }: { lead: Lead }): ReactElement {
   const { t } = useTranslation(['leads', 'common']);
   const locale = useFormatLocale();
-  const date = formatDate(new Date(lead.createdAt), 'date', locale);
+  const date = formatLocalDate(new Date(lead.createdAt), 'date', locale);
 
   return (
     <View className="flex-row items-center gap-4">

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { usePlan } from '../../hooks/account/usePlan';
 import { useFormatLocale } from '../../hooks/useFormatLocale';
 import { useAgent, useRecords } from '../../hooks/useRecords';
-import { formatDate } from '../../utils/dateFormat';
+import { formatLocalDate } from '../../utils/dateFormat';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconBadge } from '../common/IconBadge';
@@ -31,7 +31,7 @@ export function TierCard(): ReactElement {
           </AppText>
           <AppText variant="small" color="muted">
             {isPremium && planExpiresAt
-              ? t('activeUntil', { date: formatDate(new Date(planExpiresAt), 'date', locale) })
+              ? t('activeUntil', { date: formatLocalDate(new Date(planExpiresAt), 'date', locale) })
               : t('currentPlan')}
           </AppText>
         </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSessionActions } from '../../hooks/account/useSession';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
-import { showToast } from '../../services/toast';
+import { showSuccessToast } from '../../services/toast';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { FormError } from '../common/FormError';
 import { TextField } from '../common/TextField';
@@ -17,7 +17,7 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }): React
   const [typedWord, setTypedWord] = useState('');
   const deletion = useOnlineAction(async () => {
     await deleteAccount();
-    showToast(t('deletion.done'));
+    showSuccessToast(t('deletion.done'));
   });
 
   return (

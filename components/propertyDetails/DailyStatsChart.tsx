@@ -7,7 +7,7 @@ import { FONT_FAMILIES } from '../../constants/theme';
 import { useColorTokens } from '../../hooks/useColorTokens';
 import { useFormatLocale } from '../../hooks/useFormatLocale';
 import type { DailyStatCounts } from '../../services/api/generated';
-import { formatDate } from '../../utils/dateFormat';
+import { formatLocalDate } from '../../utils/dateFormat';
 import { parseLocalDay } from '../../utils/localDays';
 import { getAxisStep } from '../../utils/properties/chartScale';
 import { AppText } from '../common/AppText';
@@ -59,7 +59,7 @@ export function DailyStatsChart({ days }: { days: DailyStatCounts[] }): ReactEle
       <View className="flex-row justify-between" style={{ marginLeft: Y_AXIS_WIDTH }}>
         {labelledDays.map(({ date }) => (
           <AppText key={date} variant="caption" color="muted">
-            {formatDate(parseLocalDay(date), 'monthDay', locale)}
+            {formatLocalDate(parseLocalDay(date), 'monthDay', locale)}
           </AppText>
         ))}
       </View>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useShortlistSharing } from '../../hooks/leads/useShortlists';
 import { useFormatLocale } from '../../hooks/useFormatLocale';
 import { usePropertiesByIds } from '../../hooks/useRecords';
-import { formatDate } from '../../utils/dateFormat';
+import { formatLocalDate } from '../../utils/dateFormat';
 import type { Lead, Shortlist } from '../../utils/records';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
@@ -25,7 +25,7 @@ export function ShortlistCard({ shortlist, lead }: ShortlistCardProps): ReactEle
   const locale = useFormatLocale();
   const properties = usePropertiesByIds(shortlist.propertyIds);
   const shareShortlist = useShortlistSharing(lead);
-  const date = formatDate(new Date(shortlist.createdAt), 'date', locale);
+  const date = formatLocalDate(new Date(shortlist.createdAt), 'date', locale);
   // The server assigns the token, so a shortlist that is still in the outbox has no link.
   const hasLink = shortlist.token !== '';
 

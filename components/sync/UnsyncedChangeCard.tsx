@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useFormatLocale } from '../../hooks/useFormatLocale';
 import { useOpenRecordForm } from '../../hooks/useOpenRecordForm';
 import { useIsRecordBlocked } from '../../hooks/useUnsyncedChanges';
-import { formatDate } from '../../utils/dateFormat';
+import { formatLocalDate } from '../../utils/dateFormat';
 import { describeRefusal, type Operation } from '../../utils/outbox/operations';
 import type { RecordType } from '../../utils/records';
 import { ActionButton } from '../common/ActionButton';
@@ -48,7 +48,7 @@ export function UnsyncedChangeCard(props: UnsyncedChangeCardProps): ReactElement
           <AppText variant="small" color="muted">
             {t(`changeKind.${kind}`, { recordType: t(`recordType.${recordType}`) })}
             {' · '}
-            {formatDate(new Date(editedAt), 'monthDay', locale)}
+            {formatLocalDate(new Date(editedAt), 'monthDay', locale)}
           </AppText>
         </View>
       </View>

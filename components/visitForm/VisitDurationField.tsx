@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { useFormatLocale } from '../../hooks/useFormatLocale';
 import type { VisitFormControl } from '../../hooks/visits/useVisitForm';
-import { formatDate } from '../../utils/dateFormat';
+import { formatLocalDate } from '../../utils/dateFormat';
 import { parseDuration } from '../../utils/visits/visitFormSchema';
 import { getVisitEnd } from '../../utils/visits/visitSchedule';
 import { FilterChip } from '../common/FilterChip';
@@ -33,7 +33,7 @@ export function VisitDurationField({ control, startAt }: VisitDurationFieldProps
         keyboardType="number-pad"
         selectTextOnFocus
         suffix={t('form.minuteUnit')}
-        hint={end && t('form.endsAt', { time: formatDate(end, 'time', locale) })}
+        hint={end && t('form.endsAt', { time: formatLocalDate(end, 'time', locale) })}
         error={fieldState.error?.message}
         value={field.value}
         onChangeText={field.onChange}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useVisitForm } from '../../hooks/visits/useVisitForm';
-import { showFailureToast, showInvalidFormToast, showToast } from '../../services/toast';
+import { showFailureToast, showInvalidFormToast, showSuccessToast } from '../../services/toast';
 import { getLocalDay, type LocalDay } from '../../utils/localDays';
 import type { Visit } from '../../utils/records';
 import type { VisitFields, VisitFormDefaults } from '../../utils/visits/visitFormSchema';
@@ -48,7 +48,7 @@ export function VisitEditor({
 
   async function saveAndLeave(fields: VisitFields): Promise<void> {
     await saveVisit(fields);
-    showToast(t('form.saved'));
+    showSuccessToast(t('form.saved'));
     discardGuard.allowLeaving();
     onSaved(getLocalDay(new Date(fields.startAt)));
   }

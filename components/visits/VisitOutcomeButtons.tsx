@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useRecordActions } from '../../hooks/useRecords';
-import { showFailureToast, showToast } from '../../services/toast';
+import { showFailureToast, showSuccessToast } from '../../services/toast';
 import type { Visit } from '../../utils/records';
 import { ActionButton } from '../common/ActionButton';
 
@@ -15,7 +15,10 @@ export function VisitOutcomeButtons({ visitId }: { visitId: string }): ReactElem
 
   function saveOutcome(status: Visit['status']): void {
     const message = t('needsUpdate.saved', { status: t(`common:visitStatus.${status}`) });
-    updateRecord('visit', visitId, { status }).then(() => showToast(message), showFailureToast);
+    updateRecord('visit', visitId, { status }).then(
+      () => showSuccessToast(message),
+      showFailureToast
+    );
   }
 
   return (

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { uploadAgentPhoto } from '../../services/api/uploads';
 import type { PhotoFileKey } from '../../services/device/deviceServices';
-import { showToast } from '../../services/toast';
+import { showSuccessToast } from '../../services/toast';
 import { useOnlineAction } from '../useOnlineAction';
 import { useRecordActions } from '../useRecords';
 import { useApi, useServices } from '../useServices';
@@ -28,7 +28,7 @@ export function useAgentPhotoUpload(): AgentPhotoUpload {
     await storeRecord('agent', agent);
     setPendingKey(null);
     photoFiles.deletePhoto(key);
-    showToast(t('profile:photo.updated'));
+    showSuccessToast(t('profile:photo.updated'));
   });
 
   function uploadPhoto(key: PhotoFileKey): void {

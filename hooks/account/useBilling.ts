@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
 import { PurchaseCancelledError, type Offer } from '../../services/billing/billingService';
-import { showFailureToast, showToast } from '../../services/toast';
+import { showFailureToast, showSuccessToast } from '../../services/toast';
 import { useOnlineAction, type OnlineAction } from '../useOnlineAction';
 import { useServerValue, type ServerValue } from '../useServerValue';
 import { useBillingService } from '../useServices';
@@ -27,7 +27,9 @@ export function useBillingActions(): BillingActions {
     try {
       const { plan } = await billing.purchase(offerId);
       await syncNow();
-      showToast(plan === 'premium' ? t('plan:purchase.confirmed') : t('plan:purchase.requested'));
+      showSuccessToast(
+        plan === 'premium' ? t('plan:purchase.confirmed') : t('plan:purchase.requested')
+      );
     } catch (error) {
       if (!(error instanceof PurchaseCancelledError)) throw error;
     }
@@ -36,7 +38,7 @@ export function useBillingActions(): BillingActions {
   async function restorePlan(): Promise<void> {
     const { plan } = await billing.restore();
     await syncNow();
-    showToast(t(`plan:restored.${plan}`));
+    showSuccessToast(t(`plan:restored.${plan}`));
   }
 
   async function manageSubscription(): Promise<void> {

@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
-import { showFailureToast, showInvalidFormToast, showToast } from '../../services/toast';
+import { showFailureToast, showInvalidFormToast, showSuccessToast } from '../../services/toast';
 import {
   getProfileFormValues,
   profileSchema,
@@ -60,7 +60,7 @@ export function useProfileForm(): ProfileFormState {
       if (!isSlugSaved) return;
     }
     await updateRecord('agent', initialAgent.id, changes);
-    showToast(t('profile:form.saved', { lng: fields.locale }));
+    showSuccessToast(t('profile:form.saved', { lng: fields.locale }));
     discardGuard.allowLeaving();
     navigation.goBack();
   }

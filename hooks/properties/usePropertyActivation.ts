@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { showErrorToast, showFailureToast, showToast } from '../../services/toast';
+import { showErrorToast, showFailureToast, showSuccessToast } from '../../services/toast';
 import { NO_PHOTO_CHANGES } from '../../utils/properties/photoChanges';
 import { activePropertySchema } from '../../utils/properties/propertyFormSchema';
 import { buildPropertyFormValues } from '../../utils/properties/propertyFormValues';
@@ -23,7 +23,7 @@ export function usePropertyActivation(): SetPropertyActive {
 
   function saveStatus(property: Property, status: 'active' | 'inactive'): void {
     updateRecord('property', property.id, { status }).then(
-      () => showToast(t(`activation.${status}`)),
+      () => showSuccessToast(t(`activation.${status}`)),
       showFailureToast
     );
   }

@@ -7,7 +7,7 @@ import {
   showErrorToast,
   showFailureToast,
   showInvalidFormToast,
-  showToast,
+  showSuccessToast,
 } from '../../services/toast';
 import { publishProperty } from '../../sync/publishing';
 import type { PropertyFormValues } from '../../utils/properties/propertyFormSchema';
@@ -53,7 +53,7 @@ export function usePropertyFormSubmit(
 
   async function saveForm(): Promise<void> {
     await editor.saveProperty();
-    showToast(status === 'draft' ? t('propertyForm:draftSaved') : t('propertyForm:saved'));
+    showSuccessToast(status === 'draft' ? t('propertyForm:draftSaved') : t('propertyForm:saved'));
     callbacks.onSaved();
   }
 
@@ -62,7 +62,7 @@ export function usePropertyFormSubmit(
     // The draft is on disk before the first request, so a failure loses nothing.
     const propertyId = await editor.saveProperty();
     if (await publishing.run(propertyId)) {
-      showToast(t('propertyForm:published'));
+      showSuccessToast(t('propertyForm:published'));
       callbacks.onPublished();
     }
   }

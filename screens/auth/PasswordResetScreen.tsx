@@ -13,7 +13,7 @@ import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { useOnlineSubmit } from '../../hooks/useOnlineSubmit';
 import { useApi } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
-import { showFailureToast, showToast } from '../../services/toast';
+import { showFailureToast, showSuccessToast } from '../../services/toast';
 import {
   MIN_PASSWORD_LENGTH,
   passwordResetSchema,
@@ -37,7 +37,7 @@ export function PasswordResetScreen({
     form,
     async ({ code, password }) => {
       await api.resetPassword({ body: { email, code, password } });
-      showToast(t('reset.done'));
+      showSuccessToast(t('reset.done'));
       // The code is used up, so a failed sign-in can only be retried on the Sign in screen.
       await signIn({ email, password }).catch(() => navigation.popToTop());
     }
@@ -46,7 +46,7 @@ export function PasswordResetScreen({
   const resend = useOnlineAction(
     async () => {
       await api.requestPasswordRecovery({ body: { email } });
-      showToast(t('reset.resent'));
+      showSuccessToast(t('reset.resent'));
     },
     { onError: showFailureToast }
   );

@@ -10,7 +10,7 @@ import { ProgressFields } from '../../components/leadForm/ProgressFields';
 import { useLeadForm } from '../../hooks/leads/useLeadForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
-import { showFailureToast, showInvalidFormToast, showToast } from '../../services/toast';
+import { showFailureToast, showInvalidFormToast, showSuccessToast } from '../../services/toast';
 import type { LeadFormValues } from '../../utils/leads/leadFormSchema';
 
 export function LeadFormScreen({ navigation, route }: ScreenProps<'LeadForm'>): ReactElement {
@@ -22,7 +22,7 @@ export function LeadFormScreen({ navigation, route }: ScreenProps<'LeadForm'>): 
 
   async function saveAndLeave(values: LeadFormValues): Promise<void> {
     const savedLeadId = await saveLead(values);
-    showToast(t('form.saved'));
+    showSuccessToast(t('form.saved'));
     discardGuard.allowLeaving();
     if (savedLeadId === leadId) {
       navigation.goBack();

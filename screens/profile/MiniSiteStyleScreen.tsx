@@ -14,7 +14,7 @@ import { ACCENT_SWATCHES, PRIMARY_SWATCHES } from '../../constants/miniSiteSwatc
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useAgent, useRecordActions } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
-import { showFailureToast, showInvalidFormToast, showToast } from '../../services/toast';
+import { showFailureToast, showInvalidFormToast, showSuccessToast } from '../../services/toast';
 import {
   hasLowContrast,
   miniSiteThemeSchema,
@@ -44,7 +44,7 @@ export function MiniSiteStyleScreen({ navigation }: ScreenProps<'MiniSiteStyle'>
   async function saveTheme(theme: Agent['theme']): Promise<void> {
     const changes = getChangedFields(initialTheme, theme);
     if (!isEmpty(changes)) await updateRecord('agent', agent.id, { theme: changes });
-    showToast(t('style.saved'));
+    showSuccessToast(t('style.saved'));
     discardGuard.allowLeaving();
     navigation.goBack();
   }

@@ -14,14 +14,14 @@ import { SampleLeadsSection } from '../../components/transfer/SampleLeadsSection
 import { useLeadImport } from '../../hooks/leads/useLeadImport';
 import { useFormatLocale } from '../../hooks/useFormatLocale';
 import type { ScreenProps } from '../../navigation/routes';
-import { showToast } from '../../services/toast';
+import { showSuccessToast } from '../../services/toast';
 import { formatNumber } from '../../utils/numberFormat';
 
 export function LeadImportScreen({ navigation }: ScreenProps<'LeadImport'>): ReactElement {
   const { t } = useTranslation('transfer');
   const locale = useFormatLocale();
   const leadImport = useLeadImport((count) => {
-    showToast(t('import.imported', { count, formattedCount: formatNumber(count, locale) }));
+    showSuccessToast(t('import.imported', { count, formattedCount: formatNumber(count, locale) }));
     if (navigation.isFocused()) {
       navigation.navigate('Tabs', { screen: 'Leads' }, { pop: true });
     }

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { showToast } from '../../services/toast';
+import { showSuccessToast } from '../../services/toast';
 import { startMemoryServer } from '../support/faultServers';
 import { renderApp } from '../support/renderApp';
 
@@ -10,7 +10,7 @@ it('keeps the offline banner while a confirmation shows', async () => {
   const app = await renderApp();
   await app.goOffline();
 
-  await act(() => showToast('Lead saved'));
+  await act(() => showSuccessToast('Lead saved'));
 
   expect(screen.getByText(BANNER_TEXT)).toBeVisible();
 });

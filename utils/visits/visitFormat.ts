@@ -1,14 +1,14 @@
 import type { TFunction } from 'i18next';
 import compact from 'lodash/compact';
 
-import { formatDate } from '../dateFormat';
+import { formatLocalDate } from '../dateFormat';
 import type { Visit } from '../records';
 import type { DayAgenda } from './calendarMonth';
 import { getVisitEnd } from './visitSchedule';
 
 export function formatVisitTimeRange(visit: Visit, locale: string): string {
-  const startTime = formatDate(new Date(visit.startAt), 'time', locale);
-  const endTime = formatDate(getVisitEnd(visit), 'time', locale);
+  const startTime = formatLocalDate(new Date(visit.startAt), 'time', locale);
+  const endTime = formatLocalDate(getVisitEnd(visit), 'time', locale);
   return `${startTime} – ${endTime}`;
 }
 
