@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { z } from 'zod';
 
 const MAX_NAME_LENGTH = 120;
+const MAX_EMAIL_LENGTH = 254;
 
 // Messages are functions, so that they use the language in force when the form is validated.
 
@@ -16,8 +17,14 @@ export const personNameSchema = createTextSchema(MAX_NAME_LENGTH).min(1, {
   error: () => t('form.nameRequired'),
 });
 
-export const emailSchema = z
-  .string()
-  .trim()
-  .toLowerCase()
+/** Also removes the invisible formatting characters that text copied from a chat contains. */
+export function normalizeEmail(text: string): string {
+  return text
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .toLowerCase();
+}
+
+export const emailSchema = createTextSchema(MAX_EMAIL_LENGTH)
+  .overwrite(normalizeEmail)
   .regex(z.regexes.email, { error: () => t('form.emailInvalid') });

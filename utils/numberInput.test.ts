@@ -29,6 +29,10 @@ describe('parsePrice', () => {
     expect(parsePrice(text, 'MXN')).toBe(2500);
   });
 
+  it('ignores the direction marks around a copied amount', () => {
+    expect(parsePrice('\u200ER$ 2.500\u200E')).toBe(2500);
+  });
+
   it('rejects the code of another currency', () => {
     expect(parsePrice('2,500 USD', 'MXN')).toBeNull();
   });

@@ -13,9 +13,12 @@ const THOUSANDS_GROUPED_INTEGER = /^[1-9]\d{0,2}([., '’])\d{3}(?:\1\d{3})*$/;
 const LAKH_GROUPED_INTEGER = /^[1-9]\d?(?:,\d{2})+,\d{3}$/;
 const INTEGER_PATTERNS = [UNGROUPED_INTEGER, THOUSANDS_GROUPED_INTEGER, LAKH_GROUPED_INTEGER];
 
-/** Maps no-break spaces, full-width digits and "²" to their ASCII forms. */
+/** Maps no-break spaces, full-width digits and "²" to ASCII, and drops invisible characters. */
 function normalizeInput(text: string): string {
-  return text.normalize('NFKC').trim();
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim();
 }
 
 function parseDecimal(text: string): number | null {

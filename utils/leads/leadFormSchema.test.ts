@@ -35,7 +35,7 @@ it('ignores a malformed budget that the interest hides', () => {
 });
 
 it('accepts an unedited e-mail that only the server considers valid', () => {
-  const initialValues = { ...VALID_VALUES, email: 'joão@example.com' };
+  const initialValues = { ...VALID_VALUES, email: 'ana&joao@example.com' };
 
   expect(getInvalidFields(initialValues, initialValues)).toEqual([]);
 });

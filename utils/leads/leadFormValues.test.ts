@@ -32,3 +32,9 @@ it('drops a budget that the interest hides', () => {
 
   expect(parseLeadFields(values, buildAgent()).purchaseBudget).toBeNull();
 });
+
+it('keeps a stored phone that the app cannot parse', () => {
+  const values = { ...EMPTY_LEAD_FORM_VALUES, phone: '+999 1234 5678' };
+
+  expect(parseLeadFields(values, buildAgent()).phone).toBe('+999 1234 5678');
+});

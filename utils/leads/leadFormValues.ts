@@ -1,3 +1,4 @@
+import { normalizeEmail } from '../fieldSchemas';
 import { formatPriceInput } from '../numberFormat';
 import { parsePrice } from '../numberInput';
 import { formatPhone, normalizePhone } from '../phone';
@@ -43,12 +44,18 @@ export function buildLeadFormValues(
   };
 }
 
-/** Returns the phone and e-mail in their stored form; a blank one or an invalid phone is null. */
+/**
+ * Returns the phone and e-mail in their stored form, or null if blank. A phone that the app cannot
+ * parse keeps its text, because the server's numbering data can be newer.
+ */
 export function parseContactFields(
   { phone, email }: Pick<LeadFormValues, 'phone' | 'email'>,
   countryCode: string
 ): Pick<Lead, 'phone' | 'email'> {
-  return { phone: normalizePhone(phone, countryCode), email: email.trim().toLowerCase() || null };
+  return {
+    phone: normalizePhone(phone, countryCode) ?? (phone.trim() || null),
+    email: normalizeEmail(email) || null,
+  };
 }
 
 /** A budget that the interest hides is null, whatever text its field still holds. */
