@@ -11,6 +11,7 @@ import {
   EXPO_CLI_PATH,
   EXPO_OFFLINE_ENVIRONMENT,
   PROJECT_DIRECTORY,
+  runExpoCommand,
   runScript,
   stopProcess,
 } from './processes';
@@ -51,19 +52,32 @@ async function requireFreePort(address: string, port: string, optionName: string
   }
 }
 
+/** `expo whoami` fails without an account, without internet, and if EXPO_OFFLINE is set. */
+function isSignedInToExpo(): Promise<boolean> {
+  return runExpoCommand(['whoami'], { EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '0' }).then(
+    () => true,
+    () => false
+  );
+}
+
 /** Expo prints no QR code in the headless mode that lets it start with no internet. */
 function printAppAddress({ host, expoPort }: DevelopmentOptions): void {
   const appUrl = `exp://${host}:${expoPort}`;
-  console.log(`App:        ${appUrl} (scan to open it in Expo Go)\n`);
+  console.log(`App:        ${appUrl} (scan to open it in Expo Go)`);
+  console.log('iPhone:     run `npx expo login` first, and sign in to Expo Go with that account\n');
   console.log(renderUnicodeCompact(appUrl, { border: 2 }));
 }
 
-function startExpo({ host, expoPort }: DevelopmentOptions, apiUrl: string): ChildProcess {
+function startExpo(
+  { host, expoPort }: DevelopmentOptions,
+  apiUrl: string,
+  isOffline: boolean
+): ChildProcess {
   return spawn(process.execPath, [EXPO_CLI_PATH, 'start', 'dev', '--port', expoPort], {
     cwd: PROJECT_DIRECTORY,
     stdio: 'inherit',
     env: {
-      ...EXPO_OFFLINE_ENVIRONMENT,
+      ...(isOffline ? EXPO_OFFLINE_ENVIRONMENT : {}),
       ...process.env,
       EXPO_PUBLIC_API_URL: apiUrl,
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
@@ -85,14 +99,18 @@ async function startDevelopment(): Promise<void> {
   const options = parseOptions();
   await requireFreePort(options.bindAddress, options.serverPort, '--server-port');
   await requireFreePort(options.bindAddress, options.expoPort, '--expo-port');
+  // Offline mode hides the account, and Expo Go on an iPhone refuses a project that has none.
+  const isExpoOffline = !(await isSignedInToExpo());
 
   const server = await startServer({
     url: `http://${options.host}:${options.serverPort}`,
     commandArguments: ['--host', options.bindAddress, '--port', options.serverPort],
     stdout: 'inherit',
   });
-  printAppAddress(options);
-  await superviseProcesses([server.child, startExpo(options, server.url)]);
+  if (isExpoOffline) {
+    printAppAddress(options);
+  }
+  await superviseProcesses([server.child, startExpo(options, server.url, isExpoOffline)]);
 }
 
 runScript(startDevelopment);
