@@ -49,6 +49,7 @@ it('asks Android only for the permissions that the app uses', () => {
     'android.permission.POST_NOTIFICATIONS', // Reminders
     'android.permission.READ_EXTERNAL_STORAGE', // The gallery, up to Android 12
     'android.permission.RECEIVE_BOOT_COMPLETED', // Reminders after a restart
+    'android.permission.SCHEDULE_EXACT_ALARM', // Reminders, which are otherwise up to an hour late
     'android.permission.VIBRATE', // Reminders
     'android.permission.WRITE_EXTERNAL_STORAGE', // The camera and gallery, up to Android 12
   ]);

@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { z } from 'zod';
@@ -27,7 +28,8 @@ function parsePermission({
 
 /** Creates or renames the Android channel. */
 async function saveChannel(name: string): Promise<void> {
-  if (Platform.OS !== 'android') {
+  // Expo Go rejects the call, and shows the notifications in its fallback channel.
+  if (Platform.OS !== 'android' || isRunningInExpoGo()) {
     return;
   }
   await ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {
