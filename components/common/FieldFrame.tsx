@@ -49,7 +49,7 @@ export function FieldFrame({
           variant="small"
           color={error ? 'error' : 'muted'}
           role={error ? 'alert' : undefined}
-          aria-live="polite">
+          accessibilityLiveRegion="polite">
           {caption}
         </AppText>
       ) : null}

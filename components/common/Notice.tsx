@@ -35,7 +35,12 @@ export function Notice({
     <View className={clsx('flex-row gap-2.5 rounded-xl px-4 py-3', backgroundClass, className)}>
       <Icon name={icon} color={color} />
       <View className="flex-1 gap-2">
-        <AppText variant="small" weight="semibold" color={color} role="alert" aria-live="polite">
+        <AppText
+          variant="small"
+          weight="semibold"
+          color={color}
+          role="alert"
+          accessibilityLiveRegion="polite">
           {message}
         </AppText>
         {children}

@@ -40,7 +40,7 @@ export function NumberStepper({
       <AppText
         variant="header"
         aria-label={`${label}: ${value}`}
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         className="min-w-8 text-center">
         {value}
       </AppText>

@@ -85,7 +85,7 @@ function SheetHeader({ title, onClose }: Pick<SheetModalProps, 'title' | 'onClos
 
 function SheetContainer({ children }: PropsWithChildren): ReactElement {
   return (
-    <View aria-modal style={styles.container} testID="sheet">
+    <View accessibilityViewIsModal style={styles.container} testID="sheet">
       {children}
     </View>
   );

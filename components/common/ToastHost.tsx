@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -9,6 +10,7 @@ import { Icon } from './Icon';
 
 /** Clears the tab bar and a form's bottom bar. */
 const BOTTOM_OFFSET = 88;
+const KEYBOARD_OFFSET = 12;
 
 function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement {
   const isError = type === 'error';
@@ -18,7 +20,7 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): Re
       aria-hidden={!isVisible}
       testID="toast"
       style={SHADOWS.raised}
-      className="pointer-events-none mx-6 flex-row items-center gap-2.5 rounded-[20px] border border-white/10 bg-toast px-4 py-3">
+      className="mx-6 flex-row items-center gap-2.5 rounded-[20px] border border-white/10 bg-toast px-4 py-3">
       <Icon
         name={isError ? 'alert-circle' : 'checkmark-circle'}
         size={22}
@@ -36,12 +38,19 @@ const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
 /** Displays the messages of services/toast. Mounted once, above the navigator. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  // The library's own `avoidKeyboard` works only on iOS.
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const bottom = Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + KEYBOARD_OFFSET);
+
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-      swipeable={false}
-    />
+    <View className="pointer-events-none absolute inset-x-0 top-0" style={{ bottom }}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={0}
+        avoidKeyboard={false}
+        swipeable={false}
+      />
+    </View>
   );
 }

@@ -19,7 +19,8 @@ export function ToggleSwitch({
   const colors = useColorTokens();
   return (
     <Switch
-      aria-label={label}
+      // Switch ignores aria-label.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       disabled={isDisabled}
@@ -27,6 +28,8 @@ export function ToggleSwitch({
       thumbColor={colors.white}
       trackColor={{ false: colors.track, true: colors.primary }}
       ios_backgroundColor={colors.track}
+      // On iOS, Switch defaults to `alignSelf: 'flex-start'`.
+      className="self-center"
     />
   );
 }
