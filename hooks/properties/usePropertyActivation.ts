@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { showErrorToast, showFailureToast, showSuccessToast } from '../../services/toast';
-import { NO_PHOTO_CHANGES } from '../../utils/properties/photoChanges';
+import { selectPhotoChanges } from '../../sync/photoQueueState';
 import { activePropertySchema } from '../../utils/properties/propertyFormSchema';
 import { buildPropertyFormValues } from '../../utils/properties/propertyFormValues';
 import type { Property } from '../../utils/records';
 import { usePlanChecks } from '../account/usePlan';
+import { useAccount } from '../useAppData';
 import { useFormatLocale } from '../useFormatLocale';
 import { useRecordActions } from '../useRecords';
 import { useStableCallback } from '../useStableCallback';
@@ -18,6 +19,7 @@ export function usePropertyActivation(): SetPropertyActive {
   const { t } = useTranslation('portfolio');
   const navigation = useNavigation();
   const locale = useFormatLocale();
+  const { cache } = useAccount();
   const { updateRecord } = useRecordActions();
   const { checkActivationLimit } = usePlanChecks();
 
@@ -29,9 +31,10 @@ export function usePropertyActivation(): SetPropertyActive {
   }
 
   function meetsPublishingRules(property: Property): boolean {
-    return activePropertySchema.safeParse(
-      buildPropertyFormValues(property, NO_PHOTO_CHANGES, locale)
-    ).success;
+    const photoChanges = selectPhotoChanges(cache.getState(), property.id);
+    const values = buildPropertyFormValues(property, photoChanges, locale);
+    // The status is sent before the queued photo changes, so it needs a photo before and after them.
+    return property.photos.length > 0 && activePropertySchema.safeParse(values).success;
   }
 
   return useStableCallback((property: Property, isActive: boolean) => {

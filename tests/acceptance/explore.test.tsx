@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildProperty } from '../support/builders';
-import { openTab, selectOption } from '../support/interactions';
+import { openTab, pressButton, selectOption } from '../support/interactions';
 import {
   expectPropertyTitles,
   fetchServerProperty,
   togglePropertyActive,
 } from '../support/portfolioScreens';
+import { renderEditPropertyForm, submitForm } from '../support/propertyForm';
 import { visitPublicPage } from '../support/publicPages';
 import { renderApp } from '../support/renderApp';
 
@@ -58,4 +59,18 @@ it('opens the form when a draft is switched on', async () => {
   await togglePropertyActive(property, true);
 
   expect(await screen.findByRole('button', { name: 'Publish' })).toBeOnTheScreen();
+});
+
+it('does not activate a property whose only photo was removed offline', async () => {
+  const property = buildProperty({ status: 'inactive' });
+  const app = await renderEditPropertyForm(property);
+  await app.goOffline();
+  await pressButton('Remove photo 1');
+  await submitForm('Save');
+  await pressButton('Back');
+
+  await togglePropertyActive(property, true);
+  await app.goOnline();
+
+  expect(await fetchServerProperty(app, property)).toMatchObject({ status: 'inactive' });
 });
