@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import type { PropertyFormValues } from '../../utils/properties/propertyFormSchema';
@@ -9,7 +9,7 @@ import { useValueStorage } from '../useStoredValue';
 const SNAPSHOT_KEY = 'propertyFormSnapshot';
 
 /** A copy on disk of the open Property form, for when the system ends the app's process. */
-export interface PropertyFormSnapshot {
+interface PropertyFormSnapshot {
   /** Absent until a new property is first saved. */
   propertyId?: string;
   savedValues: PropertyFormValues;
@@ -25,6 +25,7 @@ interface SnapshotStorage {
 
 export function usePropertyFormSnapshot(propertyId: string | undefined): SnapshotStorage {
   const navigation = useNavigation();
+  const route = useRoute();
   const { crashReporter } = useServices();
   const { getValue, saveValue } = useValueStorage();
 
@@ -35,8 +36,10 @@ export function usePropertyFormSnapshot(propertyId: string | undefined): Snapsho
 
   const storeSnapshot = useStableCallback((snapshot: PropertyFormSnapshot | undefined) => {
     // A photo can finish resizing after its form was discarded, and must not bring the form back.
-    const value = navigation.isFocused() ? snapshot : undefined;
-    return saveValue(SNAPSHOT_KEY, value).catch(crashReporter.reportError);
+    const isFormOpen = navigation.getState()?.routes.some(({ key }) => key === route.key);
+    return saveValue(SNAPSHOT_KEY, isFormOpen ? snapshot : undefined).catch(
+      crashReporter.reportError
+    );
   });
 
   useEffect(

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import times from 'lodash/times';
 
 import { buildPhoto, buildProperty } from '../support/builders';
@@ -122,6 +122,18 @@ describe('after the app is restarted', () => {
       title: 'Garden flat',
       photos: times(3, (order) => ({ order })),
     });
+  });
+
+  it('restores a form that the Plan screen was covering', async () => {
+    const app = await renderEditPropertyForm(buildPropertyWithPhotos(10));
+    await fillField('Title', 'Garden house');
+    await pressButton('Camera');
+    await pressDialogButton('Upgrade');
+
+    await act(() => app.services.appActivity.setForeground(false));
+    await app.restart();
+
+    expect(await screen.findByDisplayValue('Garden house')).toBeOnTheScreen();
   });
 
   it('does not restore a discarded form', async () => {
