@@ -42,6 +42,15 @@ it('shows the message and its property in the detail of the lead', async () => {
   expect(screen.getByText('About “Garden flat”')).toBeOnTheScreen();
 });
 
+it('says so when an enquiry has no message', async () => {
+  const app = await renderApp();
+  await receiveEnquiry(app, { ...MARCIA, message: '' });
+
+  await openLead('Márcia');
+
+  expect(await screen.findByText(/without a message/)).toBeOnTheScreen();
+});
+
 it('shows a submitted e-mail that the existing lead does not have', async () => {
   const app = await renderLeadDetails(buildLead({ phone: MARCIA.phone, email: null }));
 

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { toHex } from 'color2k';
 
 import { fetchSyncedAgent, openProfileMenuItem } from '../support/accountScreens';
 import { fillField, pressButton, selectOption } from '../support/interactions';
+import { visitPublicPage } from '../support/publicPages';
 import { renderApp } from '../support/renderApp';
-import { serverHttp } from '../support/testServer';
 
 async function openStyleForm() {
   const app = await renderApp();
@@ -16,6 +17,12 @@ async function saveStyle() {
   await screen.findByText('Style saved');
 }
 
+function getSendButtonColor(page) {
+  return page
+    .getByRole('button', { name: 'Send message' })
+    .evaluate((button) => getComputedStyle(button).backgroundColor);
+}
+
 describe('Mini-site style', () => {
   it('acceptance check 11: the public profile uses the saved primary colour', async () => {
     const app = await openStyleForm();
@@ -24,8 +31,8 @@ describe('Mini-site style', () => {
     await saveStyle();
     await app.sync();
 
-    const { data: profilePage } = await serverHttp.get(app.account.agent.publicUrl);
-    expect(profilePage).toMatch(/--primary: ?#1E6B52/);
+    const buttonColor = await visitPublicPage(app.account.agent.publicUrl, getSendButtonColor);
+    expect(toHex(buttonColor)).toBe('#1e6b52');
   });
 
   it('previews a swatch before it is saved', async () => {
@@ -59,6 +66,17 @@ describe('Mini-site style', () => {
     await pressButton('Save');
 
     expect(await screen.findByText(/^Enter a colour as #RRGGBB/)).toBeOnTheScreen();
+  });
+
+  it('keeps a colour that another device changed while the form was open', async () => {
+    const app = await openStyleForm();
+    await app.account.api.updateAgent({ body: { theme: { accent: '#F2B84B' } } });
+    await app.sync();
+
+    await selectOption('Dark');
+    await saveStyle();
+
+    expect((await fetchSyncedAgent(app)).theme).toMatchObject({ accent: '#F2B84B', mode: 'dark' });
   });
 
   it('sends a style saved offline on reconnect', async () => {

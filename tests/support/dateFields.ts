@@ -3,7 +3,7 @@ import { mockAndroidDialogDateChange } from '@react-native-community/datetimepic
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { getLocalDay, parseLocalDay } from '../../utils/localDays';
+import { parseLocalDay } from '../../utils/localDays';
 import { pressButton } from './interactions';
 
 async function pickNativeValue(label: string, value: Date) {
@@ -25,5 +25,5 @@ export async function pickDate(label: string, day: string) {
 
 /** Sets the TimeField named `label` to `time` (HH:mm, local). */
 export async function pickTime(label: string, time: string) {
-  await pickNativeValue(label, new Date(`${getLocalDay(new Date())}T${time}`));
+  await pickNativeValue(label, new Date(`2030-01-15T${time}`));
 }
