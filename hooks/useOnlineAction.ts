@@ -1,12 +1,12 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { ApiError, convertToApiError, createOfflineError } from '../services/api/apiError';
 import { useAppData } from './useAppData';
-import { useStableCallback } from './useStableCallback';
+import { useExclusiveAction } from './useExclusiveAction';
 
 export interface OnlineAction<Arguments extends unknown[]> {
   /** Resolves to whether the action succeeded. A call made while it runs is ignored. */
-  run: (...args: Arguments) => Promise<boolean>;
+  run: (...args: Arguments) => Promise<boolean | undefined>;
   isRunning: boolean;
   /** The last run's failure. A plan limit opens the Upgrade prompt instead. */
   error: ApiError | null;
@@ -18,10 +18,7 @@ export function useOnlineAction<Arguments extends unknown[]>(
   { onError }: { onError?: (error: ApiError) => void } = {}
 ): OnlineAction<Arguments> {
   const { services, connectionStore, upgradePromptStore } = useAppData();
-  const [isRunning, setIsRunning] = useState(false);
   const [error, setError] = useState<ApiError | null>(null);
-  // A second tap can arrive before the render that shows isRunning.
-  const isRunningRef = useRef(false);
 
   function handleFailure(cause: unknown): void {
     if (!(cause instanceof ApiError)) {
@@ -36,12 +33,7 @@ export function useOnlineAction<Arguments extends unknown[]>(
     }
   }
 
-  const run = useStableCallback(async (...args: Arguments) => {
-    if (isRunningRef.current) {
-      return false;
-    }
-    isRunningRef.current = true;
-    setIsRunning(true);
+  const { run, isRunning } = useExclusiveAction(async (...args: Arguments) => {
     setError(null);
     try {
       if (!connectionStore.getState().isConnected) {
@@ -52,9 +44,6 @@ export function useOnlineAction<Arguments extends unknown[]>(
     } catch (cause) {
       handleFailure(cause);
       return false;
-    } finally {
-      isRunningRef.current = false;
-      setIsRunning(false);
     }
   });
 

@@ -80,8 +80,8 @@ async function handleUploadFailure(
   photoId: string,
   error: unknown
 ): Promise<void> {
-  // With no network the upload never started, so it stays pending.
-  if (!(error instanceof ApiError) || error.code === 'offline') {
+  // Without a network or a valid token, the upload stays pending.
+  if (!(error instanceof ApiError) || error.code === 'offline' || error.status === 401) {
     throw error;
   }
   await updatePhotoChanges(context.cache, context.propertyId, (changes) =>

@@ -35,6 +35,7 @@ export class Session {
     account: null,
     expiredAccount: null,
   }));
+  private expiryDeferralCount = 0;
 
   constructor(
     private readonly anonymousApi: DoorfolioApi,
@@ -78,7 +79,7 @@ export class Session {
   /** Ends the session that `token` belongs to, and keeps its outbox for the next sign-in. */
   expireToken(token: string): void {
     const { account } = this.store.getState();
-    if (account?.token !== token || account.cache.isClosed) {
+    if (account?.token !== token || account.cache.isClosed || this.expiryDeferralCount > 0) {
       return;
     }
     const { tokenStorage, crashReporter } = this.dependencies.device;
@@ -87,6 +88,17 @@ export class Session {
     Promise.all([account.cache.close(), tokenStorage.deleteToken()]).catch(
       crashReporter.reportError
     );
+  }
+
+  /**
+   * Keeps the session open despite a rejected token, so that an edit can still reach the outbox.
+   * Returns the function that ends the deferral; the next rejected request then ends the session.
+   */
+  deferExpiry(): () => void {
+    this.expiryDeferralCount += 1;
+    return () => {
+      this.expiryDeferralCount -= 1;
+    };
   }
 
   /** Stops all writes to the device, and leaves the stored session as it is. */

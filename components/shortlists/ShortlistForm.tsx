@@ -41,8 +41,7 @@ export function ShortlistForm({ lead }: { lead: Lead }): ReactElement {
     const shortlist = await createShortlist(selectedIds);
     // The agent can leave during a slow request; the lead's detail then offers Resend.
     if (!navigation.isFocused()) return;
-    discardGuard.allowLeaving();
-    navigation.goBack();
+    discardGuard.closeForm();
     await shareShortlist(shortlist);
   }
 

@@ -1,11 +1,11 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useVisitForm } from '../../hooks/visits/useVisitForm';
-import { showFailureToast, showInvalidFormToast, showSuccessToast } from '../../services/toast';
+import { showSuccessToast } from '../../services/toast';
 import { getLocalDay, type LocalDay } from '../../utils/localDays';
 import type { Visit } from '../../utils/records';
 import type { VisitFields, VisitFormDefaults } from '../../utils/visits/visitFormSchema';
@@ -36,41 +36,24 @@ export function VisitEditor({
   onSaved,
 }: VisitEditorProps): ReactElement {
   const { t } = useTranslation(['calendar', 'common']);
-  const navigation = useNavigation();
   const { form, saveVisit } = useVisitForm(visit, defaults);
-  const { control, formState } = form;
-  const { isDirty, isSubmitting, isSubmitSuccessful } = formState;
-  // While the screen closes, a new visit would overlap itself and a second tap would duplicate it.
-  const isSavingOrSaved = isSubmitting || isSubmitSuccessful;
-  const discardGuard = useDiscardGuard(isDirty);
+  const { control } = form;
+  const { submit, isSubmitting, discardGuard } = useFormSubmit(form, saveAndLeave);
   // After a deletion from this form, the screen is no longer focused.
   const isDeletedElsewhere = useIsFocused() && isEditing && !visit;
 
   async function saveAndLeave(fields: VisitFields): Promise<void> {
     await saveVisit(fields);
     showSuccessToast(t('form.saved'));
-    discardGuard.allowLeaving();
-    onSaved(getLocalDay(new Date(fields.startAt)));
-  }
-
-  function leaveWithoutPrompt(): void {
-    discardGuard.allowLeaving();
-    navigation.goBack();
-  }
-
-  function submitForm(): void {
-    form.handleSubmit(saveAndLeave, showInvalidFormToast)().catch(showFailureToast);
+    discardGuard.closeForm(() => onSaved(getLocalDay(new Date(fields.startAt))));
   }
 
   // The overlap warning is above Save, where it cannot be scrolled out of view.
   const footer = (
     <View className="flex-1 gap-3">
-      {!isSavingOrSaved && <OverlapNotice control={control} visitId={visit?.id} />}
-      <ActionButton
-        label={t('common:actions.save')}
-        isLoading={isSavingOrSaved}
-        onPress={submitForm}
-      />
+      {/* Once it is saved, a new visit would overlap itself. */}
+      {!isSubmitting && <OverlapNotice control={control} visitId={visit?.id} />}
+      <ActionButton label={t('common:actions.save')} isLoading={isSubmitting} onPress={submit} />
     </View>
   );
 
@@ -95,7 +78,7 @@ export function VisitEditor({
           dialogTitle={t('deletion.title')}
           dialogMessage={t('deletion.message')}
           successMessage={t('deletion.done')}
-          onLeave={leaveWithoutPrompt}
+          onLeave={discardGuard.closeForm}
         />
       )}
     </FormScreen>

@@ -1,10 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
-import { showFailureToast, showInvalidFormToast, showSuccessToast } from '../../services/toast';
+import { showSuccessToast } from '../../services/toast';
 import {
   getProfileFormValues,
   profileSchema,
@@ -12,23 +11,20 @@ import {
   type ProfileFormValues,
 } from '../../utils/account/profileSchema';
 import { getChangedFields } from '../../utils/changedFields';
-import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
+import { useFormSubmit, type FormSubmit } from '../useFormSubmit';
 import { useOnlineAction } from '../useOnlineAction';
 import { useAgent, useRecordActions } from '../useRecords';
 import { useApi } from '../useServices';
 
 export type ProfileForm = UseFormReturn<ProfileFormValues, unknown, ProfileFields>;
 
-interface ProfileFormState {
+interface ProfileFormState extends FormSubmit {
   form: ProfileForm;
-  discardGuard: DiscardGuard;
-  submit: () => Promise<void>;
   /** Opens instead of saving when the slug has changed. */
-  slugWarning: { isVisible: boolean; confirm: () => Promise<void>; dismiss: () => void };
+  slugWarning: { isVisible: boolean; confirm: () => void; dismiss: () => void };
 }
 
 export function useProfileForm(): ProfileFormState {
-  const navigation = useNavigation();
   const api = useApi();
   const { updateRecord, storeRecord } = useRecordActions();
   // Changes are measured from the agent as the form opened, so a value pulled since then survives.
@@ -38,7 +34,7 @@ export function useProfileForm(): ProfileFormState {
     resolver: zodResolver(profileSchema),
     defaultValues: getProfileFormValues(initialAgent),
   });
-  const discardGuard = useDiscardGuard(form.formState.isDirty);
+  const { submit, isSubmitting, discardGuard } = useFormSubmit(form, saveProfile);
 
   // Only the server knows whether a slug is free, so this change bypasses the outbox.
   const slugChange = useOnlineAction(
@@ -61,26 +57,26 @@ export function useProfileForm(): ProfileFormState {
     }
     await updateRecord('agent', initialAgent.id, changes);
     showSuccessToast(t('profile:form.saved', { lng: fields.locale }));
-    discardGuard.allowLeaving();
-    navigation.goBack();
+    discardGuard.closeForm();
   }
 
-  async function saveUnlessSlugChanged(fields: ProfileFields): Promise<void> {
-    if (fields.slug === initialAgent.slug) {
-      await saveProfile(fields);
-    } else {
+  function submitUnlessSlugChanged(): void {
+    const { data: fields } = profileSchema.safeParse(form.getValues());
+    if (fields && fields.slug !== initialAgent.slug) {
       setIsWarningVisible(true);
+    } else {
+      submit();
     }
   }
 
   return {
     form,
     discardGuard,
-    submit: () =>
-      form.handleSubmit(saveUnlessSlugChanged, showInvalidFormToast)().catch(showFailureToast),
+    submit: submitUnlessSlugChanged,
+    isSubmitting,
     slugWarning: {
       isVisible: isWarningVisible,
-      confirm: () => form.handleSubmit(saveProfile)().catch(showFailureToast),
+      confirm: submit,
       dismiss: () => setIsWarningVisible(false),
     },
   };

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 
 import {
@@ -12,6 +12,7 @@ import {
 import { publishProperty } from '../../sync/publishing';
 import type { PropertyFormValues } from '../../utils/properties/propertyFormSchema';
 import { useAccount } from '../useAppData';
+import { useExclusiveAction } from '../useExclusiveAction';
 import { useOnlineAction } from '../useOnlineAction';
 import { useRecord } from '../useRecords';
 import type { PropertyEditor } from './usePropertyForm';
@@ -38,9 +39,7 @@ export function usePropertyFormSubmit(
   const navigation = useNavigation();
   const account = useAccount();
   const status = useRecord('property', editor.propertyId)?.status ?? 'draft';
-  const [runningAction, setRunningAction] = useState<SubmitAction | null>(null);
-  // A second tap can arrive before the render that disables the buttons.
-  const isRunningRef = useRef(false);
+  const [lastAction, setLastAction] = useState<SubmitAction>('save');
 
   const publishing = useOnlineAction((id: string) => publishProperty(account, id), {
     onError(error) {
@@ -75,25 +74,18 @@ export function usePropertyFormSubmit(
     }
   }
 
-  async function submitForm(action: SubmitAction): Promise<void> {
-    if (isRunningRef.current) {
-      return;
-    }
-    isRunningRef.current = true;
-    setRunningAction(action);
+  const { run: submitForm, isRunning } = useExclusiveAction((action: SubmitAction) => {
+    setLastAction(action);
     editor.setTargetStatus(action === 'publish' ? 'active' : status);
-    try {
-      await editor.form.handleSubmit(action === 'publish' ? publishForm : saveForm, showErrors)();
-    } catch (error) {
-      showFailureToast(error);
-    } finally {
-      isRunningRef.current = false;
-      setRunningAction(null);
-    }
-  }
+    const onValid = action === 'publish' ? publishForm : saveForm;
+    return editor.form.handleSubmit(onValid, showErrors)().catch(showFailureToast);
+  });
 
-  const publishErrorMessage = publishing.error ? describePublishError(publishing.error) : undefined;
-  return { submitForm, runningAction, publishErrorMessage };
+  return {
+    submitForm,
+    runningAction: isRunning ? lastAction : null,
+    publishErrorMessage: publishing.error ? describePublishError(publishing.error) : undefined,
+  };
 }
 
 function describePublishError({ message }: Error): string {

@@ -8,39 +8,32 @@ import { ContactFields } from '../../components/leadForm/ContactFields';
 import { PreferenceFields } from '../../components/leadForm/PreferenceFields';
 import { ProgressFields } from '../../components/leadForm/ProgressFields';
 import { useLeadForm } from '../../hooks/leads/useLeadForm';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { ScreenProps } from '../../navigation/routes';
-import { showFailureToast, showInvalidFormToast, showSuccessToast } from '../../services/toast';
+import { showSuccessToast } from '../../services/toast';
 import type { LeadFormValues } from '../../utils/leads/leadFormSchema';
 
 export function LeadFormScreen({ navigation, route }: ScreenProps<'LeadForm'>): ReactElement {
   const { t } = useTranslation(['leads', 'common']);
   const { leadId, initialFocus } = route.params ?? {};
   const { form, isLeadDeleted, saveLead } = useLeadForm(leadId);
-  const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
-  const discardGuard = useDiscardGuard(isDirty);
+  const { submit, isSubmitting, discardGuard } = useFormSubmit(form, saveAndLeave);
 
   async function saveAndLeave(values: LeadFormValues): Promise<void> {
     const savedLeadId = await saveLead(values);
     showSuccessToast(t('form.saved'));
-    discardGuard.allowLeaving();
     if (savedLeadId === leadId) {
-      navigation.goBack();
+      discardGuard.closeForm();
     } else {
-      navigation.replace('LeadDetails', { leadId: savedLeadId });
+      discardGuard.closeForm(() => navigation.replace('LeadDetails', { leadId: savedLeadId }));
     }
-  }
-
-  function submitForm(): void {
-    form.handleSubmit(saveAndLeave, showInvalidFormToast)().catch(showFailureToast);
   }
 
   const saveButton = (
     <ActionButton
       label={t('common:actions.save')}
-      // It stays disabled during the closing transition, where a second tap would save twice.
-      isLoading={isSubmitting || isSubmitSuccessful}
-      onPress={submitForm}
+      isLoading={isSubmitting}
+      onPress={submit}
       className="flex-1"
     />
   );

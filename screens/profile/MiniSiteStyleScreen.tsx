@@ -11,10 +11,9 @@ import { Notice } from '../../components/common/Notice';
 import { ColorField } from '../../components/profile/ColorField';
 import { MiniSitePreview } from '../../components/profile/MiniSitePreview';
 import { ACCENT_SWATCHES, PRIMARY_SWATCHES } from '../../constants/miniSiteSwatches';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useAgent, useRecordActions } from '../../hooks/useRecords';
-import type { ScreenProps } from '../../navigation/routes';
-import { showFailureToast, showInvalidFormToast, showSuccessToast } from '../../services/toast';
+import { showSuccessToast } from '../../services/toast';
 import {
   hasLowContrast,
   miniSiteThemeSchema,
@@ -23,16 +22,17 @@ import {
 import { getChangedFields } from '../../utils/changedFields';
 import type { Agent } from '../../utils/records';
 
-export function MiniSiteStyleScreen({ navigation }: ScreenProps<'MiniSiteStyle'>): ReactElement {
+export function MiniSiteStyleScreen(): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
   const agent = useAgent();
   const { updateRecord } = useRecordActions();
   const [initialTheme] = useState(agent.theme);
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(miniSiteThemeSchema),
     defaultValues: initialTheme,
   });
-  const discardGuard = useDiscardGuard(formState.isDirty);
+  const { control } = form;
+  const { submit, isSubmitting, discardGuard } = useFormSubmit(form, saveTheme);
   const [primaryText, accentText] = useWatch({ control, name: ['primary', 'accent'] });
   const { field: mode } = useController({ control, name: 'mode' });
   const previewTheme = {
@@ -45,12 +45,7 @@ export function MiniSiteStyleScreen({ navigation }: ScreenProps<'MiniSiteStyle'>
     const changes = getChangedFields(initialTheme, theme);
     if (!isEmpty(changes)) await updateRecord('agent', agent.id, { theme: changes });
     showSuccessToast(t('style.saved'));
-    discardGuard.allowLeaving();
-    navigation.goBack();
-  }
-
-  function submitForm(): void {
-    handleSubmit(saveTheme, showInvalidFormToast)().catch(showFailureToast);
+    discardGuard.closeForm();
   }
 
   return (
@@ -60,8 +55,8 @@ export function MiniSiteStyleScreen({ navigation }: ScreenProps<'MiniSiteStyle'>
       footer={
         <ActionButton
           label={t('common:actions.save')}
-          isLoading={formState.isSubmitting}
-          onPress={submitForm}
+          isLoading={isSubmitting}
+          onPress={submit}
           className="flex-1"
         />
       }>

@@ -17,8 +17,8 @@ export function ProfileFormScreen(): ReactElement {
   const { t } = useTranslation(['profile', 'auth', 'common']);
   const agent = useAgent();
   const { baseUrl } = usePublicUrls();
-  const { form, discardGuard, submit, slugWarning } = useProfileForm();
-  const { control, formState } = form;
+  const { form, discardGuard, submit, isSubmitting, slugWarning } = useProfileForm();
+  const { control } = form;
 
   return (
     <FormScreen
@@ -27,7 +27,7 @@ export function ProfileFormScreen(): ReactElement {
       footer={
         <ActionButton
           label={t('common:actions.save')}
-          isLoading={formState.isSubmitting}
+          isLoading={isSubmitting}
           onPress={submit}
           className="flex-1"
         />

@@ -41,13 +41,7 @@ export function PropertyFormScreen({
     formState.isDirty || photoSelection.isPreparing,
     deleteUnsavedPhotos
   );
-
-  function closeForm(): void {
-    if (navigation.isFocused()) {
-      discardGuard.allowLeaving();
-      navigation.goBack();
-    }
-  }
+  const { closeForm } = discardGuard;
 
   const { submitForm, runningAction, publishErrorMessage } = usePropertyFormSubmit(editor, {
     showPhotos() {

@@ -51,6 +51,20 @@ describe('a new lead', () => {
     expect(await screen.findByRole('heading', { name: 'Márcia Araújo' })).toBeOnTheScreen();
   });
 
+  it('can be saved again after a failed disk write', async () => {
+    const app = await renderNewLeadForm();
+    await fillContact();
+    const writeSpy = jest.spyOn(app.services.database, 'runAsync');
+    writeSpy.mockRejectedValue(new Error('disk is full'));
+    await pressButton('Save');
+    await screen.findByText('Something went wrong. Try again.');
+    writeSpy.mockRestore();
+
+    await pressButton('Save');
+
+    await waitForServerLead(app, { name: 'Márcia Araújo' });
+  });
+
   it('is stored with its linked properties', async () => {
     const property = buildProperty({ title: 'Garden flat' });
     const app = await renderNewLeadForm({ properties: [property] });

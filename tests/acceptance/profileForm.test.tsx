@@ -29,6 +29,14 @@ async function pickSearchResult(fieldLabel, query, optionLabel) {
   await selectOption(optionLabel);
 }
 
+/** Delays the next transaction, and returns the function that releases it. */
+function holdNextWrite(database) {
+  let releaseWrite;
+  const release = new Promise((resolve) => (releaseWrite = resolve));
+  jest.spyOn(database, 'withTransactionAsync').mockImplementationOnce((task) => release.then(task));
+  return releaseWrite;
+}
+
 describe('Edit profile', () => {
   it('saves the public details, with the phone in E.164 format', async () => {
     const app = await openProfileForm();
@@ -144,6 +152,21 @@ describe('leaving a changed form', () => {
     await pressDialogButton('Keep editing');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ana Lima');
+  });
+
+  it('does not close a screen that was opened during a slow save', async () => {
+    const { services } = await openProfileForm();
+    const releaseWrite = holdNextWrite(services.database);
+    await fillField('Name', 'Ana Lima');
+    await pressButton('Save');
+    await pressButton('Back');
+    await pressDialogButton('Discard');
+    await pressButton('Settings');
+
+    releaseWrite();
+    await screen.findByText('Profile saved');
+
+    expect(screen.getByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
   });
 
   it('saves nothing after Discard', async () => {

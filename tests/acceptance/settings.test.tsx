@@ -1,6 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { OFFLINE_MESSAGE, openProfileMenuItem, submitSignIn } from '../support/accountScreens';
+import {
+  OFFLINE_MESSAGE,
+  openProfileMenuItem,
+  renderAppWithUnsyncedBio,
+} from '../support/accountScreens';
 import { fillField, pressButton, pressDialogButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { serverHttp } from '../support/testServer';
@@ -9,22 +13,6 @@ async function openSettings(seed) {
   const app = await renderApp(seed);
   await openProfileMenuItem('Settings');
   return app;
-}
-
-async function renderAppWithUnsyncedBio() {
-  const app = await renderApp();
-  await app.goOffline();
-  await openProfileMenuItem('Edit profile');
-  await fillField('Bio', 'Homes in Savassi');
-  await pressButton('Save');
-  await screen.findByText('Profile saved');
-  return app;
-}
-
-async function expireSession(app) {
-  await app.account.api.signOut();
-  await app.goOnline();
-  await screen.findByRole('button', { name: 'Sign in' });
 }
 
 async function submitDeletion() {
@@ -56,40 +44,6 @@ describe('Settings', () => {
     await pressButton('Sign out');
 
     expect(screen.getByText('1 change has not synced and will be lost.')).toBeOnTheScreen();
-  });
-});
-
-describe('an expired session', () => {
-  it('asks for sign-in and counts the waiting changes', async () => {
-    const app = await renderAppWithUnsyncedBio();
-
-    await expireSession(app);
-
-    expect(
-      screen.getByText(/Sign in again to sync 1 change saved on this phone/)
-    ).toBeOnTheScreen();
-    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(app.account.email);
-  });
-
-  it('sends the waiting changes after sign-in', async () => {
-    const app = await renderAppWithUnsyncedBio();
-    await expireSession(app);
-
-    await submitSignIn(app.account);
-    await screen.findByTestId('tab-Home');
-    await app.sync();
-
-    const { data: profilePage } = await serverHttp.get(app.account.agent.publicUrl);
-    expect(profilePage).toContain('Homes in Savassi');
-  });
-
-  it('can be ended from Sign in', async () => {
-    await expireSession(await renderAppWithUnsyncedBio());
-
-    await pressButton('Sign out instead');
-    await pressDialogButton('Sign out');
-
-    await waitFor(() => expect(screen.queryByText(/Your session has ended/)).not.toBeOnTheScreen());
   });
 });
 

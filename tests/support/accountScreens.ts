@@ -1,4 +1,7 @@
+import { screen } from '@testing-library/react-native';
+
 import { fillField, openTab, pressButton } from './interactions';
+import { renderApp } from './renderApp';
 
 export const OFFLINE_MESSAGE = "You're offline. Connect to the internet and try again.";
 
@@ -18,4 +21,14 @@ export async function openProfileMenuItem(label) {
 export async function fetchSyncedAgent(app) {
   await app.sync();
   return (await app.account.api.getAgent()).data;
+}
+
+export async function renderAppWithUnsyncedBio() {
+  const app = await renderApp();
+  await app.goOffline();
+  await openProfileMenuItem('Edit profile');
+  await fillField('Bio', 'Homes in Savassi');
+  await pressButton('Save');
+  await screen.findByText('Profile saved');
+  return app;
 }
