@@ -1,5 +1,4 @@
 from http import HTTPStatus
-from uuid import UUID
 
 from fastapi import APIRouter
 
@@ -8,7 +7,7 @@ from doorfolio.dependencies import DatabaseSession
 from doorfolio.enquiries import service
 from doorfolio.enquiries.schemas import EnquiryPage, EnquiryResponse, EnquiryUpdate
 from doorfolio.models import Enquiry
-from doorfolio.sync.dependencies import CurrentOperation, PageQuery
+from doorfolio.sync.dependencies import CurrentOperation, PageQuery, RecordId
 from doorfolio.sync.pagination import load_page
 from doorfolio.sync.reads import get_record
 
@@ -25,17 +24,21 @@ async def list_enquiries(
 
 
 @router.get("/{id}")
-async def get_enquiry(id: UUID, session: DatabaseSession, agent: CurrentAgent) -> EnquiryResponse:
-    return EnquiryResponse.model_validate(await get_record(session, Enquiry, agent.id, id))
+async def get_enquiry(
+    enquiry_id: RecordId, session: DatabaseSession, agent: CurrentAgent
+) -> EnquiryResponse:
+    enquiry = await get_record(session, Enquiry, agent.id, enquiry_id)
+    return EnquiryResponse.model_validate(enquiry)
 
 
 @router.patch("/{id}")
 async def update_enquiry(
-    id: UUID, body: EnquiryUpdate, operation: CurrentOperation
+    enquiry_id: RecordId, body: EnquiryUpdate, operation: CurrentOperation
 ) -> EnquiryResponse:
-    return EnquiryResponse.model_validate(await service.update_enquiry(operation, id, body))
+    enquiry = await service.update_enquiry(operation, enquiry_id, body)
+    return EnquiryResponse.model_validate(enquiry)
 
 
 @router.delete("/{id}", status_code=HTTPStatus.NO_CONTENT)
-async def delete_enquiry(id: UUID, operation: CurrentOperation) -> None:
-    await service.delete_enquiry(operation, id)
+async def delete_enquiry(enquiry_id: RecordId, operation: CurrentOperation) -> None:
+    await service.delete_enquiry(operation, enquiry_id)

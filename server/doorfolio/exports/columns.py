@@ -72,7 +72,7 @@ def build_visit_columns(property_titles: NamesById, lead_names: NamesById) -> Co
 
 
 def _join_titles(lead: Lead, property_titles: NamesById) -> str:
-    return "; ".join(property_titles[id] for id in lead.property_ids if id in property_titles)
+    return "; ".join(filter(None, map(property_titles.get, lead.property_ids)))
 
 
 def _join_property_types(lead: Lead) -> str:

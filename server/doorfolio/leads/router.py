@@ -1,5 +1,4 @@
 from http import HTTPStatus
-from uuid import UUID
 
 from fastapi import APIRouter
 
@@ -8,7 +7,7 @@ from doorfolio.dependencies import DatabaseSession
 from doorfolio.leads import service
 from doorfolio.leads.schemas import LeadCreate, LeadPage, LeadResponse, LeadUpdate
 from doorfolio.models import Lead
-from doorfolio.sync.dependencies import CurrentOperation, PageQuery
+from doorfolio.sync.dependencies import CurrentOperation, PageQuery, RecordId
 from doorfolio.sync.pagination import load_page
 from doorfolio.sync.reads import get_record
 
@@ -28,15 +27,19 @@ async def create_lead(body: LeadCreate, operation: CurrentOperation) -> LeadResp
 
 
 @router.get("/{id}")
-async def get_lead(id: UUID, session: DatabaseSession, agent: CurrentAgent) -> LeadResponse:
-    return LeadResponse.model_validate(await get_record(session, Lead, agent.id, id))
+async def get_lead(
+    lead_id: RecordId, session: DatabaseSession, agent: CurrentAgent
+) -> LeadResponse:
+    return LeadResponse.model_validate(await get_record(session, Lead, agent.id, lead_id))
 
 
 @router.patch("/{id}")
-async def update_lead(id: UUID, body: LeadUpdate, operation: CurrentOperation) -> LeadResponse:
-    return LeadResponse.model_validate(await service.update_lead(operation, id, body))
+async def update_lead(
+    lead_id: RecordId, body: LeadUpdate, operation: CurrentOperation
+) -> LeadResponse:
+    return LeadResponse.model_validate(await service.update_lead(operation, lead_id, body))
 
 
 @router.delete("/{id}", status_code=HTTPStatus.NO_CONTENT)
-async def delete_lead(id: UUID, operation: CurrentOperation) -> None:
-    await service.delete_lead(operation, id)
+async def delete_lead(lead_id: RecordId, operation: CurrentOperation) -> None:
+    await service.delete_lead(operation, lead_id)

@@ -1,5 +1,4 @@
 from http import HTTPStatus
-from uuid import UUID
 
 from fastapi import APIRouter
 
@@ -14,7 +13,7 @@ from doorfolio.properties.schemas import (
     PropertyUpdate,
     build_property_response,
 )
-from doorfolio.sync.dependencies import CurrentOperation, PageQuery
+from doorfolio.sync.dependencies import CurrentOperation, PageQuery, RecordId
 from doorfolio.sync.pagination import load_page
 from doorfolio.sync.reads import get_record
 
@@ -44,20 +43,22 @@ async def create_property(
 
 @router.get("/{id}")
 async def get_property(
-    id: UUID, session: DatabaseSession, agent: CurrentAgent, settings: AppSettings
+    property_id: RecordId, session: DatabaseSession, agent: CurrentAgent, settings: AppSettings
 ) -> PropertyResponse:
-    property_ = await get_record(session, Property, agent.id, id)
+    property_ = await get_record(session, Property, agent.id, property_id)
     return build_property_response(property_, agent, settings.public_base_url)
 
 
 @router.patch("/{id}")
 async def update_property(
-    id: UUID, body: PropertyUpdate, operation: CurrentOperation, settings: AppSettings
+    property_id: RecordId, body: PropertyUpdate, operation: CurrentOperation, settings: AppSettings
 ) -> PropertyResponse:
-    property_ = await service.update_property(operation, id, body)
+    property_ = await service.update_property(operation, property_id, body)
     return build_property_response(property_, operation.agent, settings.public_base_url)
 
 
 @router.delete("/{id}", status_code=HTTPStatus.NO_CONTENT)
-async def delete_property(id: UUID, operation: CurrentOperation, storage: AppStorage) -> None:
-    await service.delete_property(operation, id, storage)
+async def delete_property(
+    property_id: RecordId, operation: CurrentOperation, storage: AppStorage
+) -> None:
+    await service.delete_property(operation, property_id, storage)

@@ -1,5 +1,4 @@
 from http import HTTPStatus
-from uuid import UUID
 
 from fastapi import APIRouter
 
@@ -13,7 +12,7 @@ from doorfolio.shortlists.schemas import (
     ShortlistResponse,
     ShortlistUpdate,
 )
-from doorfolio.sync.dependencies import CurrentOperation, PageQuery
+from doorfolio.sync.dependencies import CurrentOperation, PageQuery, RecordId
 from doorfolio.sync.pagination import load_page
 from doorfolio.sync.reads import get_record
 
@@ -36,18 +35,20 @@ async def create_shortlist(body: ShortlistCreate, operation: CurrentOperation) -
 
 @router.get("/{id}")
 async def get_shortlist(
-    id: UUID, session: DatabaseSession, agent: CurrentAgent
+    shortlist_id: RecordId, session: DatabaseSession, agent: CurrentAgent
 ) -> ShortlistResponse:
-    return ShortlistResponse.model_validate(await get_record(session, Shortlist, agent.id, id))
+    shortlist = await get_record(session, Shortlist, agent.id, shortlist_id)
+    return ShortlistResponse.model_validate(shortlist)
 
 
 @router.patch("/{id}")
 async def update_shortlist(
-    id: UUID, body: ShortlistUpdate, operation: CurrentOperation
+    shortlist_id: RecordId, body: ShortlistUpdate, operation: CurrentOperation
 ) -> ShortlistResponse:
-    return ShortlistResponse.model_validate(await service.update_shortlist(operation, id, body))
+    shortlist = await service.update_shortlist(operation, shortlist_id, body)
+    return ShortlistResponse.model_validate(shortlist)
 
 
 @router.delete("/{id}", status_code=HTTPStatus.NO_CONTENT)
-async def delete_shortlist(id: UUID, operation: CurrentOperation) -> None:
-    await service.delete_shortlist(operation, id)
+async def delete_shortlist(shortlist_id: RecordId, operation: CurrentOperation) -> None:
+    await service.delete_shortlist(operation, shortlist_id)

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Header, Query
+from fastapi import Depends, Header, Path, Query
 from pydantic import AwareDatetime
 
 from doorfolio.auth.dependencies import CurrentAgent
@@ -21,3 +21,4 @@ async def begin_request_operation(
 
 CurrentOperation = Annotated[Operation, Depends(begin_request_operation)]
 PageQuery = Annotated[PageRequest, Query()]
+RecordId = Annotated[UUID, Path(alias="id")]

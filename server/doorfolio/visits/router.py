@@ -1,12 +1,11 @@
 from http import HTTPStatus
-from uuid import UUID
 
 from fastapi import APIRouter
 
 from doorfolio.auth.dependencies import CurrentAgent
 from doorfolio.dependencies import DatabaseSession
 from doorfolio.models import Visit
-from doorfolio.sync.dependencies import CurrentOperation, PageQuery
+from doorfolio.sync.dependencies import CurrentOperation, PageQuery, RecordId
 from doorfolio.sync.pagination import load_page
 from doorfolio.sync.reads import get_record
 from doorfolio.visits import service
@@ -28,15 +27,19 @@ async def create_visit(body: VisitCreate, operation: CurrentOperation) -> VisitR
 
 
 @router.get("/{id}")
-async def get_visit(id: UUID, session: DatabaseSession, agent: CurrentAgent) -> VisitResponse:
-    return VisitResponse.model_validate(await get_record(session, Visit, agent.id, id))
+async def get_visit(
+    visit_id: RecordId, session: DatabaseSession, agent: CurrentAgent
+) -> VisitResponse:
+    return VisitResponse.model_validate(await get_record(session, Visit, agent.id, visit_id))
 
 
 @router.patch("/{id}")
-async def update_visit(id: UUID, body: VisitUpdate, operation: CurrentOperation) -> VisitResponse:
-    return VisitResponse.model_validate(await service.update_visit(operation, id, body))
+async def update_visit(
+    visit_id: RecordId, body: VisitUpdate, operation: CurrentOperation
+) -> VisitResponse:
+    return VisitResponse.model_validate(await service.update_visit(operation, visit_id, body))
 
 
 @router.delete("/{id}", status_code=HTTPStatus.NO_CONTENT)
-async def delete_visit(id: UUID, operation: CurrentOperation) -> None:
-    await service.delete_visit(operation, id)
+async def delete_visit(visit_id: RecordId, operation: CurrentOperation) -> None:
+    await service.delete_visit(operation, visit_id)
