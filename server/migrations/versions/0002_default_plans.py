@@ -4,8 +4,8 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects.postgresql import JSONB
 
-revision = "0006"
-down_revision = "0005"
+revision = "0002"
+down_revision = "0001"
 
 # The terms quote no limit or price, so they stay true when the operator changes one.
 FREE_TERMS = {
