@@ -1,7 +1,34 @@
-"""Names of record statuses in the current locale, for exports and reports."""
+"""Names of enum values in the current locale, for pages, PDFs and exports."""
 
 from doorfolio.i18n import translate
-from doorfolio.models import LeadInterest, LeadStatus, PropertyStatus, VisitStatus
+from doorfolio.models import (
+    LeadInterest,
+    LeadStatus,
+    PropertyStatus,
+    PropertyType,
+    TransactionType,
+    VisitStatus,
+)
+
+
+def get_property_type_label(property_type: PropertyType) -> str:
+    return {
+        PropertyType.APARTMENT: translate("Apartment"),
+        PropertyType.HOUSE: translate("House"),
+        PropertyType.LAND: translate("Land"),
+        PropertyType.COMMERCIAL: translate("Commercial"),
+        PropertyType.OTHER: translate("Other"),
+    }[property_type]
+
+
+def get_transaction_label(transaction: TransactionType | None) -> str:
+    """Return the label of `transaction`, or an empty string for a draft that has none."""
+    return {
+        TransactionType.SALE: translate("For sale"),
+        TransactionType.RENT: translate("For rent"),
+        TransactionType.BOTH: translate("For sale or rent"),
+        None: "",
+    }[transaction]
 
 
 def get_property_status_label(status: PropertyStatus) -> str:

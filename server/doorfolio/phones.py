@@ -44,6 +44,11 @@ def parse_phone_field(text: str | None, country_code: str) -> str | None:
     return phone
 
 
+def format_phone(e164_phone: str) -> str:
+    number = phonenumbers.parse(e164_phone)
+    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)
+
+
 def _convert_legacy_mobile(number: phonenumbers.PhoneNumber) -> None:
     """Add Brazil's ninth digit or drop Mexico's 1: WhatsApp still shows the retired forms."""
     digits = str(number.national_number)

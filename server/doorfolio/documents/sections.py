@@ -10,8 +10,7 @@ from doorfolio.documents.content import Listing
 from doorfolio.documents.fonts import remove_unsupported_characters
 from doorfolio.documents.page import CONTENT_WIDTH, GUTTER, MARGIN, Box, Page, Text
 from doorfolio.i18n import translate
-from doorfolio.models import TransactionType
-from doorfolio.public_pages.formatting import format_phone
+from doorfolio.phones import format_phone
 from doorfolio.public_pages.palette import WHITE
 
 TILE_HEIGHT = 18
@@ -34,12 +33,7 @@ def get_printable_title(listing: Listing) -> str:
 
 
 def format_prices(listing: Listing) -> str:
-    return " · ".join(
-        price.text + translate("/month")
-        if price.transaction == TransactionType.RENT
-        else price.text
-        for price in listing.property.prices
-    )
+    return " · ".join(price.text + price.period for price in listing.property.prices)
 
 
 def draw_tiles(page: Page, listing: Listing, tiles: Sequence[Tile], y: float) -> None:

@@ -7,7 +7,6 @@ from doorfolio import labels
 from doorfolio.exports.spreadsheet import Columns
 from doorfolio.i18n import translate
 from doorfolio.models import Lead, Property, Visit
-from doorfolio.public_pages.formatting import get_property_type_label, get_transaction_label
 from doorfolio.urls import build_property_url
 
 NamesById = Mapping[UUID | None, str]
@@ -17,8 +16,8 @@ def build_property_columns(base_url: str, agent_slug: str) -> Columns[Property]:
     return {
         translate("Title"): lambda row: row.title,
         translate("Status"): lambda row: labels.get_property_status_label(row.status),
-        translate("Type"): lambda row: get_property_type_label(row.property_type),
-        translate("Transaction"): lambda row: get_transaction_label(row.transaction),
+        translate("Type"): lambda row: labels.get_property_type_label(row.property_type),
+        translate("Transaction"): lambda row: labels.get_transaction_label(row.transaction),
         translate("Sale price"): lambda row: row.sale_price,
         translate("Rent price"): lambda row: row.rent_price,
         translate("Currency"): lambda row: row.currency,
@@ -76,4 +75,4 @@ def _join_titles(lead: Lead, property_titles: NamesById) -> str:
 
 
 def _join_property_types(lead: Lead) -> str:
-    return "; ".join(map(get_property_type_label, lead.property_types))
+    return "; ".join(map(labels.get_property_type_label, lead.property_types))

@@ -2,12 +2,11 @@
 
 from decimal import Decimal
 
-import phonenumbers
 from babel import Locale
 from babel.numbers import format_currency, format_decimal
 
 from doorfolio.i18n import translate
-from doorfolio.models import Property, PropertyType, TransactionType
+from doorfolio.models import Property
 
 NUMBER_BEFORE_STREET_COUNTRIES = {"AU", "CA", "FR", "GB", "IE", "IN", "NZ", "PH", "SG", "US", "ZA"}
 
@@ -22,11 +21,6 @@ def format_price(amount: Decimal, currency: str, locale: Locale) -> str:
 
 def format_area(area_m2: Decimal, locale: Locale) -> str:
     return f"{format_decimal(area_m2, locale=locale)}\N{NO-BREAK SPACE}m²"
-
-
-def format_phone(e164_phone: str) -> str:
-    number = phonenumbers.parse(e164_phone)
-    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)
 
 
 def format_licence(licence_number: str) -> str:
@@ -59,26 +53,6 @@ def format_street(property_: Property, country_code: str) -> str:
     if country_code in NUMBER_BEFORE_STREET_COUNTRIES:
         return f"{property_.address_number} {property_.address_street}".strip()
     return _join_parts(property_.address_street, property_.address_number)
-
-
-def get_property_type_label(property_type: PropertyType) -> str:
-    return {
-        PropertyType.APARTMENT: translate("Apartment"),
-        PropertyType.HOUSE: translate("House"),
-        PropertyType.LAND: translate("Land"),
-        PropertyType.COMMERCIAL: translate("Commercial"),
-        PropertyType.OTHER: translate("Other"),
-    }[property_type]
-
-
-def get_transaction_label(transaction: TransactionType | None) -> str:
-    """Return the label of `transaction`, or an empty string for a draft that has none."""
-    return {
-        TransactionType.SALE: translate("For sale"),
-        TransactionType.RENT: translate("For rent"),
-        TransactionType.BOTH: translate("For sale or rent"),
-        None: "",
-    }[transaction]
 
 
 def _join_parts(*parts: str) -> str:

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+from doorfolio import labels
 from doorfolio.i18n import get_format_locale, translate
 from doorfolio.media.keys import build_media_url, get_preview_key
 from doorfolio.models import Agent, Property, PropertyType, TransactionType
@@ -95,8 +96,7 @@ def _build_preview_url(base_url: str, storage_key: str | None) -> str | None:
 
 
 def _summarize_price(price: Price) -> str:
-    period = translate("/month") if price.transaction == TransactionType.RENT else ""
-    return f"{formatting.get_transaction_label(price.transaction)}: {price.text}{period}"
+    return f"{labels.get_transaction_label(price.transaction)}: {price.text}{price.period}"
 
 
 def _summarize_fact(fact: Fact) -> str:

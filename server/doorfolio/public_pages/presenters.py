@@ -12,6 +12,7 @@ from zoneinfo import ZoneInfo
 from babel import Locale
 from babel.dates import format_date
 
+from doorfolio import labels
 from doorfolio.i18n import get_format_locale, translate, translate_plural
 from doorfolio.media.keys import VARIANT_WIDTHS, build_media_url, get_variant_key
 from doorfolio.models import Agent, Photo, Property, TransactionType
@@ -45,6 +46,10 @@ class Price:
     transaction: TransactionType
     amount: Decimal
     text: str
+
+    @property
+    def period(self) -> str:
+        return translate("/month") if self.transaction is TransactionType.RENT else ""
 
 
 @dataclass(frozen=True)
@@ -90,8 +95,8 @@ def build_public_property(property_: Property, agent: Agent) -> PublicProperty:
         path=build_property_url(RELATIVE_BASE_URL, agent.slug, property_.slug),
         title=property_.title,
         description=property_.description,
-        type_label=formatting.get_property_type_label(property_.property_type),
-        transaction_label=formatting.get_transaction_label(property_.transaction),
+        type_label=labels.get_property_type_label(property_.property_type),
+        transaction_label=labels.get_transaction_label(property_.transaction),
         location=formatting.format_location(property_),
         address=formatting.format_public_address(property_, agent.country_code),
         prices=list_prices(property_, locale),

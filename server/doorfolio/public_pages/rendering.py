@@ -11,8 +11,8 @@ from jinja2 import Environment, PackageLoader, StrictUndefined
 from doorfolio.i18n import get_current_locale, translate
 from doorfolio.media.keys import PREVIEW_SIZE
 from doorfolio.models import Agent, ThemeMode
+from doorfolio.phones import format_phone
 from doorfolio.public_pages.assets import SCRIPT, STYLESHEET
-from doorfolio.public_pages.formatting import format_phone
 from doorfolio.public_pages.metadata import PageMetadata
 from doorfolio.public_pages.palette import Palette, build_palette
 from doorfolio.public_pages.presenters import build_public_agent, build_whatsapp_url

@@ -9,13 +9,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from doorfolio.database import open_transaction
 from doorfolio.dependencies import AppResources
+from doorfolio.enquiries.mail import build_enquiry_mail
 from doorfolio.enquiries.service import submit_enquiry
 from doorfolio.errors import ApiError
 from doorfolio.i18n import translate, use_locale
 from doorfolio.mail import try_send_mail
 from doorfolio.models import Agent
 from doorfolio.public_pages import queries, service
-from doorfolio.public_pages.enquiry_mail import build_enquiry_mail
 from doorfolio.public_pages.presenters import RELATIVE_BASE_URL
 from doorfolio.public_pages.rendering import Page
 from doorfolio.public_pages.responses import READ_METHODS, build_error_response, build_page_response

@@ -1,7 +1,7 @@
 {% from "partials/controls.html" import icon, responsive_image %}
 
 {% macro price_text(price) %}
-<p class="price">{{ price.text }}{% if price.transaction == "rent" %}<small>{{ translate("/month") }}</small>{% endif %}</p>
+<p class="price">{{ price.text }}{% if price.period %}<small>{{ price.period }}</small>{% endif %}</p>
 {% endmacro %}
 
 {# The content of a call block follows the card's text. #}

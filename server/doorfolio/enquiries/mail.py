@@ -1,7 +1,7 @@
 from doorfolio.i18n import translate
 from doorfolio.mail import Mail
 from doorfolio.models import Agent, Enquiry
-from doorfolio.public_pages.formatting import format_phone
+from doorfolio.phones import format_phone
 
 
 def build_enquiry_mail(agent: Agent, enquiry: Enquiry) -> Mail:
