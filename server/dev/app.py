@@ -14,10 +14,7 @@ from doorfolio.main import create_app
 from doorfolio.models import PlanTier
 from doorfolio.models.base import get_current_time
 from doorfolio.plans.offers import get_offer
-from doorfolio.plans.schemas import (
-    SubscriptionResponse,
-    UpgradeRequest,
-)
+from doorfolio.plans.schemas import SubscriptionResponse, UpgradeRequest
 from doorfolio.plans.subscriptions import set_agent_plan
 
 AVERAGE_MONTH = timedelta(days=365) / 12

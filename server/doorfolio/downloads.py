@@ -14,7 +14,4 @@ def describe_download(media_type: str) -> dict[int | str, dict[str, object]]:
 
 def build_download_headers(file_name: str) -> dict[str, str]:
     """`file_name` is not escaped, so it must not come from user input."""
-    return {
-        "Content-Disposition": f'attachment; filename="{file_name}"',
-        "Cache-Control": "no-store",
-    }
+    return {"Content-Disposition": f'attachment; filename="{file_name}"'}

@@ -7,28 +7,19 @@ from functools import cache
 from gettext import GNUTranslations, NullTranslations
 from io import BytesIO
 from pathlib import Path
-from typing import Protocol
 
 from babel import Locale, localedata
 from babel.messages import Catalog
 from babel.messages.mofile import write_mo
 from babel.messages.pofile import read_po
 
-from doorfolio.models.enums import Language
+from doorfolio.models import Agent, Language
 
 DEFAULT_LOCALE = Language.ENGLISH
 LOCALES_BY_LANGUAGE = {"en": Language.ENGLISH, "pt": Language.PORTUGUESE, "es": Language.SPANISH}
 CATALOG_DIRECTORY = Path(__file__).parent / "locales"
 
 _current_locale: ContextVar[Language] = ContextVar("locale", default=DEFAULT_LOCALE)
-
-
-class RegionSettings(Protocol):
-    @property
-    def locale(self) -> str: ...
-
-    @property
-    def country_code(self) -> str: ...
 
 
 def match_locale(*language_tags: str) -> Language:
@@ -44,27 +35,23 @@ def get_current_locale() -> Language:
 
 
 @contextmanager
-def use_locale(locale: str) -> Iterator[None]:
-    reset_token = _current_locale.set(match_locale(locale))
+def use_locale(locale: Language) -> Iterator[None]:
+    reset_token = _current_locale.set(locale)
     try:
         yield
     finally:
         _current_locale.reset(reset_token)
 
 
-def get_translations() -> NullTranslations:
-    """Return the gettext catalogue of the current locale."""
-    return _load_translations(get_current_locale())
-
-
 def translate(message: str, /, **values: object) -> str:
     """Translate message into the current locale and fill its {name} placeholders."""
-    return get_translations().gettext(message).format(**values)
+    return _load_translations(get_current_locale()).gettext(message).format(**values)
 
 
-def translate_plural(singular: str, plural: str, count: int, /, **values: object) -> str:
+def translate_plural(singular: str, plural: str, count: int) -> str:
     """Translate the form that count selects. Both forms may use the {count} placeholder."""
-    return get_translations().ngettext(singular, plural, count).format(count=count, **values)
+    translations = _load_translations(get_current_locale())
+    return translations.ngettext(singular, plural, count).format(count=count)
 
 
 def select_translation(texts_by_locale: Mapping[str, str]) -> str:
@@ -72,7 +59,7 @@ def select_translation(texts_by_locale: Mapping[str, str]) -> str:
     return texts_by_locale.get(get_current_locale(), texts_by_locale[DEFAULT_LOCALE])
 
 
-def get_format_locale(agent: RegionSettings) -> Locale:
+def get_format_locale(agent: Agent) -> Locale:
     """Return the Babel locale that formats money, numbers and dates for agent."""
     return _load_format_locale(_get_language_subtag(agent.locale), agent.country_code)
 

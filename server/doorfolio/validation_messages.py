@@ -41,18 +41,12 @@ def _describe_error(error: ErrorDetails) -> str:
             return translate("Use at most {limit} characters.", limit=limit)
         case "too_long", {"max_length": limit}:
             return translate("Choose at most {limit}.", limit=limit)
-        case "greater_than", {"gt": limit}:
-            return translate("Enter a number greater than {limit}.", limit=limit)
         case "greater_than_equal", {"ge": limit}:
             return translate("Enter {limit} or more.", limit=limit)
-        case "less_than", {"lt": limit}:
-            return translate("Enter a number less than {limit}.", limit=limit)
         case "less_than_equal", {"le": limit}:
             return translate("Enter {limit} or less.", limit=limit)
         case "decimal_max_places", {"decimal_places": limit}:
             return translate("Use at most {limit} decimal places.", limit=limit)
-        case "decimal_max_digits" | "decimal_whole_digits", _:
-            return translate("This number is too large.")
         case "enum", {"expected": quoted_values}:
             values = ", ".join(re.findall(r"'([^']+)'", quoted_values))
             return translate("Use one of these values: {values}.", values=values)

@@ -13,11 +13,11 @@ from dev.demo_data.properties import build_properties
 from dev.demo_data.stats import build_stats
 from doorfolio.agents.slugs import is_slug_available, reserve_slug
 from doorfolio.auth.passwords import hash_password
-from doorfolio.models import Agent, Lead, Property, PropertyStatus, Record, Visit
+from doorfolio.models import Agent, Property, PropertyStatus, Record
 from doorfolio.properties.slugs import generate_property_slug
 from doorfolio.stats.service import REPORTED_DAY_COUNT
 from doorfolio.storage import MediaStorage
-from doorfolio.sync.quotas import reserve_quota
+from doorfolio.sync.quotas import reserve_lead_quota, reserve_visit_quota
 from doorfolio.sync.versions import mark_changed
 
 DEMO_EMAIL = "demo@doorfolio.example"
@@ -35,11 +35,11 @@ async def seed_demo_data(session: AsyncSession, storage: MediaStorage) -> None:
     properties = await _create_properties(session, storage, agent, now)
 
     leads = build_leads(properties, now)
-    reserve_quota(agent, Lead, len(leads))
+    reserve_lead_quota(agent, len(leads))
     await _insert_records(session, agent, *leads.values())
 
     visits = build_visits(properties, leads, now)
-    reserve_quota(agent, Visit, len(visits))
+    reserve_visit_quota(agent, len(visits))
     await _insert_records(session, agent, *visits)
     await _insert_records(session, agent, *build_enquiries(properties, leads, now))
     await _insert_records(session, agent, build_shortlist(properties, leads, now))

@@ -4,15 +4,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from doorfolio.errors import InvalidInputError
 from doorfolio.i18n import translate
-from doorfolio.models import (
-    Agent,
-    Enquiry,
-    Lead,
-    LeadInterest,
-    Property,
-    TransactionType,
-)
-from doorfolio.sync.quotas import QuotaError, reserve_quota
+from doorfolio.models import Agent, Enquiry, Lead, LeadInterest, Property, TransactionType
+from doorfolio.sync.quotas import QuotaError, reserve_lead_quota
 from doorfolio.sync.reads import get_record, list_records
 from doorfolio.sync.versions import mark_changed
 
@@ -53,7 +46,7 @@ async def _create_lead(
     session: AsyncSession, agent: Agent, enquiry: Enquiry, interest: LeadInterest
 ) -> Lead:
     try:
-        reserve_quota(agent, Lead)
+        reserve_lead_quota(agent)
     except QuotaError as error:
         # The error's own message addresses the agent, and this one is shown to a visitor.
         message = translate("This agent can't receive new enquiries right now.")

@@ -5,11 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from doorfolio.enquiries.lead_assignment import assign_lead
 from doorfolio.enquiries.parsing import parse_enquiry
 from doorfolio.enquiries.schemas import EnquirySubmission, EnquiryUpdate
-from doorfolio.models import (
-    Enquiry,
-    Property,
-    PropertyStatus,
-)
+from doorfolio.models import Enquiry, Property, PropertyStatus
 from doorfolio.sync import writes
 from doorfolio.sync.operations import Operation
 from doorfolio.sync.reads import find_record, find_tombstone

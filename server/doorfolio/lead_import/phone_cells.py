@@ -16,8 +16,6 @@ ZERO_FRACTION_PATTERN = re.compile(r"(?<=\d{7})[.,]00?$")
 GROUPED_NUMBER_PATTERN = re.compile(r"\d{1,3}(?:,\d{3})+")
 # Google Contacts joins values with " ::: ". A slash after a short prefix is part of one number.
 PHONE_SEPARATOR_PATTERN = re.compile(r":::|[,;|\n]|(?<=[\d\s.()-]{8})/|\s(?:or|ou|o|e|y)\s")
-# phonenumbers would read the letters of a label such as "(WhatsApp)" as keypad digits.
-TRAILING_LABEL_PATTERN = re.compile(r"(?<=\d)\D+$")
 
 
 def select_phone(contact: RawContact, country_code: str) -> tuple[str | None, list[str]]:
@@ -53,10 +51,9 @@ def _split_cell(cell: str) -> list[str]:
 def _parse_phone(text: str, area_code: str, country_code: str) -> str | None:
     if SCIENTIFIC_NOTATION_PATTERN.search(text):
         return None
-    number = TRAILING_LABEL_PATTERN.sub("", text)
-    if area_code and (phone := normalize_phone(f"{area_code} {number}", country_code)):
+    if area_code and (phone := normalize_phone(f"{area_code} {text}", country_code)):
         return phone
-    return normalize_phone(number, country_code)
+    return normalize_phone(text, country_code)
 
 
 def _is_mobile(phone: str) -> bool:

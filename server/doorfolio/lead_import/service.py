@@ -13,8 +13,8 @@ from doorfolio.lead_import.errors import InvalidFileError
 from doorfolio.lead_import.files import read_contact_file
 from doorfolio.lead_import.queries import find_known_details, insert_leads
 from doorfolio.lead_import.schemas import LeadImportField, LeadImportReport, LeadImportSample
-from doorfolio.models import Agent, Lead
-from doorfolio.sync.quotas import reserve_quota
+from doorfolio.models import Agent
+from doorfolio.sync.quotas import reserve_lead_quota
 from doorfolio.sync.versions import lock_agent, reserve_versions
 
 SAMPLE_LEAD_COUNT = 3
@@ -72,7 +72,7 @@ async def _insert_new_leads(
     """Look for duplicates under the agent row lock, so that concurrent imports add a lead once."""
     agent = await lock_agent(session, agent_id)
     new_leads = await _exclude_duplicates(session, agent_id, candidates)
-    reserve_quota(agent, Lead, len(new_leads))
+    reserve_lead_quota(agent, len(new_leads))
     versions = reserve_versions(session, agent, len(new_leads))
     await insert_leads(session, agent_id, new_leads, versions)
     return new_leads

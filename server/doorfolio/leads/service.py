@@ -8,7 +8,10 @@ from doorfolio.models import Enquiry, Lead, Shortlist, Visit
 from doorfolio.phones import parse_phone_field
 from doorfolio.sync import writes
 from doorfolio.sync.operations import Operation
-from doorfolio.sync.quotas import release_quota, reserve_quota
+from doorfolio.sync.quotas import (
+    release_lead_quota,
+    reserve_lead_quota,
+)
 from doorfolio.sync.reads import list_records
 from doorfolio.sync.references import resolve_property_ids
 from doorfolio.sync.versions import mark_changed
@@ -17,7 +20,7 @@ from doorfolio.sync.versions import mark_changed
 async def create_lead(operation: Operation, body: LeadCreate) -> Lead:
     lead = await writes.find_created_record(operation, Lead, body.id)
     if lead is None:
-        reserve_quota(operation.agent, Lead)
+        reserve_lead_quota(operation.agent)
         lead = await writes.build_record(operation, Lead, body.id)
     return await writes.save_record(operation, lead, body, _apply_changes)
 
@@ -51,7 +54,7 @@ async def _cascade_deletion(operation: Operation, lead: Lead) -> None:
         visit.lead_id = None
     mark_changed(session, agent, *visits)
     await writes.replace_with_tombstones(operation, *shortlists)
-    release_quota(agent, Lead)
+    release_lead_quota(agent)
     await _remove_enquiries(operation, lead)
 
 

@@ -2,6 +2,7 @@ from datetime import datetime
 
 from pydantic import Field
 
+from doorfolio.fields import DecimalNumber
 from doorfolio.i18n import select_translation
 from doorfolio.models import Agent, Offer, PlanLimits, PlanTier
 from doorfolio.plans.service import get_effective_plan
@@ -22,7 +23,7 @@ class PlanLimitsResponse(ResponseModel):
 class OfferResponse(ResponseModel):
     id: str
     title: str
-    price: float
+    price: DecimalNumber
     currency: str
     period_months: int
 
@@ -50,7 +51,7 @@ def build_offer_response(offer: Offer) -> OfferResponse:
     return OfferResponse(
         id=offer.id,
         title=select_translation(offer.title_by_language),
-        price=float(offer.price),
+        price=offer.price,
         currency=offer.currency,
         period_months=offer.period_months,
     )

@@ -90,15 +90,11 @@ async def _find_answerable_shortlist(
     is_property_active = exists().where(
         Property.id == property_id, Property.status == PropertyStatus.ACTIVE
     )
-    shortlists = await session.scalars(
-        select(Shortlist)
-        .where(
+    return await session.scalar(
+        select(Shortlist).where(
             Shortlist.token == token,
             ~Shortlist.is_revoked,
             Shortlist.property_ids.contains([property_id]),
             is_property_active,
         )
-        # The caller may have loaded the row before the agent row was locked.
-        .execution_options(populate_existing=True)
     )
-    return shortlists.one_or_none()

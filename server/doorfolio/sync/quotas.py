@@ -6,7 +6,7 @@ from babel.numbers import format_decimal
 
 from doorfolio.errors import ApiError
 from doorfolio.i18n import get_format_locale, translate
-from doorfolio.models import Agent, Lead, Visit
+from doorfolio.models import Agent
 
 MAX_LEADS = 50_000
 MAX_VISITS = 50_000
@@ -18,22 +18,7 @@ class QuotaError(ApiError):
     status_code = HTTPStatus.UNPROCESSABLE_ENTITY
 
 
-def reserve_quota(agent: Agent, model: type[Lead | Visit], record_count: int = 1) -> None:
-    """Count record_count new records of model, or raise QuotaError if they exceed its cap."""
-    if model is Lead:
-        _reserve_leads(agent, record_count)
-    else:
-        _reserve_visits(agent, record_count)
-
-
-def release_quota(agent: Agent, model: type[Lead | Visit]) -> None:
-    if model is Lead:
-        agent.lead_count -= 1
-    else:
-        agent.visit_count -= 1
-
-
-def _reserve_leads(agent: Agent, lead_count: int) -> None:
+def reserve_lead_quota(agent: Agent, lead_count: int = 1) -> None:
     if agent.lead_count + lead_count > MAX_LEADS:
         message = translate(
             "An account holds up to {limit} leads. Delete some to add more.",
@@ -43,7 +28,11 @@ def _reserve_leads(agent: Agent, lead_count: int) -> None:
     agent.lead_count += lead_count
 
 
-def _reserve_visits(agent: Agent, visit_count: int) -> None:
+def release_lead_quota(agent: Agent) -> None:
+    agent.lead_count -= 1
+
+
+def reserve_visit_quota(agent: Agent, visit_count: int = 1) -> None:
     if agent.visit_count + visit_count > MAX_VISITS:
         message = translate(
             "An account holds up to {limit} visits. Delete some to add more.",
@@ -51,3 +40,7 @@ def _reserve_visits(agent: Agent, visit_count: int) -> None:
         )
         raise QuotaError("visit_limit", message)
     agent.visit_count += visit_count
+
+
+def release_visit_quota(agent: Agent) -> None:
+    agent.visit_count -= 1

@@ -16,10 +16,7 @@ RecordT = TypeVar("RecordT", bound=Record)
 async def find_record(
     session: AsyncSession, model: type[RecordT], agent_id: UUID, record_id: UUID
 ) -> RecordT | None:
-    records = await session.scalars(
-        select(model).where(model.id == record_id, model.agent_id == agent_id)
-    )
-    return records.one_or_none()
+    return await session.scalar(select(model).filter_by(id=record_id, agent_id=agent_id))
 
 
 async def get_record(

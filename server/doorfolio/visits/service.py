@@ -7,7 +7,10 @@ from doorfolio.models import Lead, Property, Tombstone, Visit, VisitStatus
 from doorfolio.models.base import get_current_time
 from doorfolio.sync import writes
 from doorfolio.sync.operations import Operation
-from doorfolio.sync.quotas import release_quota, reserve_quota
+from doorfolio.sync.quotas import (
+    release_visit_quota,
+    reserve_visit_quota,
+)
 from doorfolio.sync.references import resolve_reference
 from doorfolio.visits.schemas import VisitCreate, VisitUpdate
 
@@ -16,7 +19,7 @@ async def create_visit(operation: Operation, body: VisitCreate) -> Visit:
     visit = await writes.find_created_record(operation, Visit, body.id)
     if visit is None:
         _reject_past_start(body.start_at, operation.edited_at)
-        reserve_quota(operation.agent, Visit)
+        reserve_visit_quota(operation.agent)
         visit = await writes.build_record(operation, Visit, body.id)
         visit.status = VisitStatus.SCHEDULED
     return await writes.save_record(operation, visit, body, _apply_changes)
@@ -71,4 +74,4 @@ async def _link_lead(operation: Operation, visit: Visit, lead_id: UUID) -> None:
 
 
 async def _cascade_deletion(operation: Operation, _visit: Visit) -> None:
-    release_quota(operation.agent, Visit)
+    release_visit_quota(operation.agent)
