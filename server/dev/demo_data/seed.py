@@ -46,7 +46,7 @@ async def seed_demo_data(session: AsyncSession, storage: MediaStorage) -> None:
 
     agent_today = now.astimezone(ZoneInfo(agent.time_zone)).date()
     for property_ in properties.values():
-        if property_.status == PropertyStatus.ACTIVE:
+        if property_.status is PropertyStatus.ACTIVE:
             session.add_all(build_stats(property_, agent_today))
 
 
@@ -84,7 +84,7 @@ async def _create_properties(
         property_.address_city = "Austin"
         property_.address_state = "TX"
         property_.created_at = now - timedelta(days=REPORTED_DAY_COUNT + 3 * index)
-        if property_.status != PropertyStatus.DRAFT:
+        if property_.status is not PropertyStatus.DRAFT:
             property_.published_at = property_.created_at
     await _insert_records(session, agent, *properties.values())
     return properties

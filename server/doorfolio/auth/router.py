@@ -27,9 +27,12 @@ router = APIRouter(tags=["auth"])
 
 @router.post("/auth/signup", status_code=HTTPStatus.CREATED)
 async def sign_up(
-    body: SignUpRequest, address: ClientAddress, session: DatabaseSession, resources: AppResources
+    body: SignUpRequest,
+    client_address: ClientAddress,
+    session: DatabaseSession,
+    resources: AppResources,
 ) -> SessionResponse:
-    await enforce_rate_limit(resources, rate_limits.SIGN_UP_BY_ADDRESS, address)
+    await enforce_rate_limit(resources, rate_limits.SIGN_UP_BY_ADDRESS, client_address)
     agent = await service.create_agent(session, body)
     return SessionResponse(
         token=tokens.create_token(session, agent.id),
@@ -39,9 +42,12 @@ async def sign_up(
 
 @router.post("/auth/login")
 async def sign_in(
-    body: SignInRequest, address: ClientAddress, session: DatabaseSession, resources: AppResources
+    body: SignInRequest,
+    client_address: ClientAddress,
+    session: DatabaseSession,
+    resources: AppResources,
 ) -> SessionResponse:
-    await enforce_rate_limit(resources, rate_limits.SIGN_IN_BY_ADDRESS, address)
+    await enforce_rate_limit(resources, rate_limits.SIGN_IN_BY_ADDRESS, client_address)
     await enforce_rate_limit(resources, rate_limits.SIGN_IN_BY_EMAIL, body.email)
     agent = await service.verify_credentials(session, resources.autocommit_engine, body)
     await reset_rate_limit(resources, rate_limits.SIGN_IN_BY_EMAIL, body.email)
@@ -61,21 +67,24 @@ async def sign_out(credentials: BearerCredentials, session: DatabaseSession) -> 
 
 @router.post("/auth/forgot")
 async def request_password_recovery(
-    body: RecoveryRequest, address: ClientAddress, resources: AppResources, tasks: BackgroundTasks
+    body: RecoveryRequest,
+    client_address: ClientAddress,
+    resources: AppResources,
+    background_tasks: BackgroundTasks,
 ) -> RecoveryResponse:
     """Answer the same whether or not the account exists or the request is throttled."""
-    tasks.add_task(recovery.send_recovery_code, resources, body.email, address)
+    background_tasks.add_task(recovery.send_recovery_code, resources, body.email, client_address)
     return RecoveryResponse(message=translate("If the account exists, a message was sent."))
 
 
 @router.post("/auth/reset", status_code=HTTPStatus.NO_CONTENT)
 async def reset_password(
     body: PasswordResetRequest,
-    address: ClientAddress,
+    client_address: ClientAddress,
     session: DatabaseSession,
     resources: AppResources,
 ) -> None:
-    await enforce_rate_limit(resources, rate_limits.RESET_BY_ADDRESS, address)
+    await enforce_rate_limit(resources, rate_limits.RESET_BY_ADDRESS, client_address)
     await recovery.reset_password(session, resources, body)
     # The failed sign-ins that led to the reset must not block the new password.
     await reset_rate_limit(resources, rate_limits.SIGN_IN_BY_EMAIL, body.email)
@@ -85,11 +94,11 @@ async def reset_password(
 async def check_slug(
     slug: AgentSlug,
     agent: OptionalAgent,
-    address: ClientAddress,
+    client_address: ClientAddress,
     session: DatabaseSession,
     resources: AppResources,
 ) -> SlugAvailabilityResponse:
     """With a token, the caller's own current and earlier slugs count as available."""
-    await enforce_rate_limit(resources, rate_limits.SLUG_CHECK_BY_ADDRESS, address)
+    await enforce_rate_limit(resources, rate_limits.SLUG_CHECK_BY_ADDRESS, client_address)
     is_available = await is_slug_available(session, slug, agent.id if agent else None)
     return SlugAvailabilityResponse(slug=slug, available=is_available)

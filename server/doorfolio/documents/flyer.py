@@ -2,7 +2,7 @@
 
 from doorfolio.documents.content import Listing
 from doorfolio.documents.fonts import remove_unsupported_characters
-from doorfolio.documents.page import CONTENT_WIDTH, GUTTER, MARGIN, Box, Page, Text
+from doorfolio.documents.page import CONTENT_WIDTH, GUTTER, MARGIN, Box, PdfPage, Text
 from doorfolio.documents.sections import (
     AGENT_CARD,
     TILE_HEIGHT,
@@ -23,7 +23,7 @@ INSET_WIDTH = 56
 
 
 def render_flyer(listing: Listing) -> bytes:
-    page = Page(listing.property.title)
+    page = PdfPage(listing.property.title)
     heading = _build_heading(page, listing)
     description = Text(
         _join_lines(listing.property.description), 10.5, listing.palette.neutral.text, max_lines=5
@@ -53,7 +53,7 @@ def _join_lines(description: str) -> str:
     return " ".join(terminated_lines).removesuffix(" ·")
 
 
-def _build_heading(page: Page, listing: Listing) -> list[Text]:
+def _build_heading(page: PdfPage, listing: Listing) -> list[Text]:
     palette = listing.palette
     return [
         Text(get_printable_title(listing), 23, palette.neutral.text, is_bold=True, max_lines=3),
@@ -67,7 +67,7 @@ def _build_fact_tiles(listing: Listing) -> list[Tile]:
     return [Tile(listing.property.type_label, translate("Type")), *facts]
 
 
-def _draw_gallery(page: Page, listing: Listing, bottom: float) -> None:
+def _draw_gallery(page: PdfPage, listing: Listing, bottom: float) -> None:
     gallery = Box(MARGIN, MARGIN, CONTENT_WIDTH, bottom - MARGIN)
     match listing.photos:
         case []:
@@ -87,7 +87,7 @@ def _draw_gallery(page: Page, listing: Listing, bottom: float) -> None:
                 page.draw_photo(thumbnail, box)
 
 
-def _draw_transaction_badge(page: Page, listing: Listing) -> None:
+def _draw_transaction_badge(page: PdfPage, listing: Listing) -> None:
     label = listing.property.transaction_label.upper()
     if not label:
         return

@@ -4,7 +4,7 @@ from babel.dates import format_date, format_skeleton, format_time
 from babel.numbers import format_decimal
 
 from doorfolio.documents.content import Listing, PropertyActivity, ReportedVisit
-from doorfolio.documents.page import CONTENT_WIDTH, MARGIN, Box, Page, Text
+from doorfolio.documents.page import CONTENT_WIDTH, MARGIN, Box, PdfPage, Text
 from doorfolio.documents.sections import (
     TILE_HEIGHT,
     Tile,
@@ -27,7 +27,7 @@ MAX_LISTED_VISITS = 5
 
 
 def render_owner_report(listing: Listing, activity: PropertyActivity) -> bytes:
-    page = Page(translate("Owner report"))
+    page = PdfPage(translate("Owner report"))
     _draw_header(page, listing, activity)
     _draw_property_summary(page, listing)
     _draw_metrics(page, listing, activity)
@@ -37,7 +37,7 @@ def render_owner_report(listing: Listing, activity: PropertyActivity) -> bytes:
     return bytes(page.output())
 
 
-def _draw_header(page: Page, listing: Listing, activity: PropertyActivity) -> None:
+def _draw_header(page: PdfPage, listing: Listing, activity: PropertyActivity) -> None:
     palette, days = listing.palette, activity.stats.daily
     period = translate(
         "{start} to {end}",
@@ -53,7 +53,7 @@ def _draw_header(page: Page, listing: Listing, activity: PropertyActivity) -> No
         page.rect(MARGIN, MARGIN + 12.5, 18, 1.2, "F")
 
 
-def _draw_property_summary(page: Page, listing: Listing) -> None:
+def _draw_property_summary(page: PdfPage, listing: Listing) -> None:
     indent = 0.0
     if listing.photos:
         page.draw_photo(listing.photos[0], COVER)
@@ -73,22 +73,22 @@ def _draw_property_summary(page: Page, listing: Listing) -> None:
         y = page.draw_text(text, MARGIN + indent, y) + 1
 
 
-def _draw_metrics(page: Page, listing: Listing, activity: PropertyActivity) -> None:
+def _draw_metrics(page: PdfPage, listing: Listing, activity: PropertyActivity) -> None:
     tiles = [
         Tile(format_decimal(count, locale=listing.locale), label)
         for count, label in _list_metrics(activity)
     ]
     draw_tiles(page, listing, tiles, TILES_Y)
     legend = translate("Contacts are taps on WhatsApp or Call. Enquiries are written messages.")
-    colour = listing.palette.neutral.secondary_text
-    page.draw_text(Text(legend, 8.5, colour), MARGIN, TILES_Y + TILE_HEIGHT + 2.5)
+    color = listing.palette.neutral.secondary_text
+    page.draw_text(Text(legend, 8.5, color), MARGIN, TILES_Y + TILE_HEIGHT + 2.5)
 
 
 def _list_metrics(activity: PropertyActivity) -> list[tuple[int, str]]:
     views = sum(day.views for day in activity.stats.daily)
     clicks = sum(day.clicks for day in activity.stats.daily)
     shares = sum(day.shares for day in activity.stats.daily)
-    visits = sum(visit.status == VisitStatus.DONE for visit in activity.visits)
+    visits = sum(visit.status is VisitStatus.DONE for visit in activity.visits)
     return [
         (views, translate_plural("Page view", "Page views", views)),
         (clicks, translate_plural("Contact", "Contacts", clicks)),
@@ -98,20 +98,20 @@ def _list_metrics(activity: PropertyActivity) -> list[tuple[int, str]]:
     ]
 
 
-def _draw_section_title(page: Page, listing: Listing, y: float, title: str, note: str) -> None:
+def _draw_section_title(page: PdfPage, listing: Listing, y: float, title: str, note: str) -> None:
     neutral = listing.palette.neutral
     page.draw_text(Text(title, 14, neutral.text, is_bold=True), MARGIN, y)
     page.draw_text(Text(note, 10, neutral.secondary_text, align="R"), MARGIN, y + 1.3)
 
 
-def _draw_views(page: Page, listing: Listing, activity: PropertyActivity) -> None:
+def _draw_views(page: PdfPage, listing: Listing, activity: PropertyActivity) -> None:
     total_views = format_decimal(activity.stats.totals.views, locale=listing.locale)
     note = translate("Total since publication: {total}", total=total_views)
     _draw_section_title(page, listing, CHART_Y, translate("Views per day"), note)
     draw_views_chart(page, listing, activity.stats, Box(MARGIN, CHART_Y + 12, CONTENT_WIDTH, 62))
 
 
-def _draw_visits(page: Page, listing: Listing, activity: PropertyActivity) -> None:
+def _draw_visits(page: PdfPage, listing: Listing, activity: PropertyActivity) -> None:
     note = ""
     if count := activity.upcoming_visit_count:
         note = translate_plural("{count} upcoming visit", "{count} upcoming visits", count)
@@ -135,11 +135,11 @@ def _describe_unlisted_visits(visit_count: int) -> str:
     )
 
 
-def _draw_visit_row(page: Page, listing: Listing, visit: ReportedVisit, y: float) -> None:
+def _draw_visit_row(page: PdfPage, listing: Listing, visit: ReportedVisit, y: float) -> None:
     palette = listing.palette
     date = format_skeleton("MMMEd", visit.local_start_at, locale=listing.locale)
     time = format_time(visit.local_start_at, "short", locale=listing.locale)
-    is_done = visit.status == VisitStatus.DONE
+    is_done = visit.status is VisitStatus.DONE
     status = Text(
         get_visit_status_label(visit.status),
         10,

@@ -1,4 +1,4 @@
-"""Drawing on one A4 page. Lengths are millimetres, font sizes are points, colours are #RRGGBB."""
+"""Drawing on one A4 page. Lengths are millimetres, font sizes are points, colors are #RRGGBB."""
 
 from dataclasses import dataclass, replace
 from io import BytesIO
@@ -42,7 +42,7 @@ class Text:
 
     content: str
     size: float
-    colour: str
+    color: str
     is_bold: bool = False
     width: float = CONTENT_WIDTH
     max_lines: int = 1
@@ -53,7 +53,7 @@ class Text:
         return self.size * LINE_HEIGHT_PER_POINT
 
 
-class Page(FPDF):
+class PdfPage(FPDF):
     def __init__(self, title: str) -> None:
         super().__init__(format="A4")
         self.set_title(title)
@@ -69,7 +69,7 @@ class Page(FPDF):
     def draw_text(self, text: Text, x: float, y: float) -> float:
         """Draw `text` with its top left corner at the point, and return the y below it."""
         for line in self._wrap_text(text):
-            self.set_text_color(text.colour)
+            self.set_text_color(text.color)
             self.set_xy(x, y)
             self.cell(text.width, text.line_height, line, align=text.align)
             y += text.line_height

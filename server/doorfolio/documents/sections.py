@@ -8,7 +8,7 @@ import segno
 
 from doorfolio.documents.content import Listing
 from doorfolio.documents.fonts import remove_unsupported_characters
-from doorfolio.documents.page import CONTENT_WIDTH, GUTTER, MARGIN, Box, Page, Text
+from doorfolio.documents.page import CONTENT_WIDTH, GUTTER, MARGIN, Box, PdfPage, Text
 from doorfolio.i18n import translate
 from doorfolio.phones import format_phone
 from doorfolio.public_pages.palette import WHITE
@@ -36,7 +36,7 @@ def format_prices(listing: Listing) -> str:
     return " · ".join(price.text + price.period for price in listing.property.prices)
 
 
-def draw_tiles(page: Page, listing: Listing, tiles: Sequence[Tile], y: float) -> None:
+def draw_tiles(page: PdfPage, listing: Listing, tiles: Sequence[Tile], y: float) -> None:
     palette = listing.palette
     for tile, box in zip(tiles, split_row(len(tiles), y, TILE_HEIGHT), strict=True):
         page.draw_panel(box, palette.tint)
@@ -53,7 +53,7 @@ def split_row(column_count: int, y: float, height: float) -> list[Box]:
     return [Box(MARGIN + index * step, y, step - GUTTER, height) for index in range(column_count)]
 
 
-def draw_agent_card(page: Page, listing: Listing) -> None:
+def draw_agent_card(page: PdfPage, listing: Listing) -> None:
     """Draw the agent's contact details, the QR code and its URL at the bottom of the page."""
     page.draw_panel(AGENT_CARD, listing.palette.primary, listing.palette.primary_outline)
     x = AGENT_CARD.x + AGENT_CARD_PADDING
@@ -73,7 +73,7 @@ def _get_centred_y(height: float) -> float:
     return AGENT_CARD.y + (AGENT_CARD.height - height) / 2
 
 
-def _draw_avatar(page: Page, photo: bytes, x: float) -> None:
+def _draw_avatar(page: PdfPage, photo: bytes, x: float) -> None:
     y, radius = _get_centred_y(AVATAR_SIZE), AVATAR_SIZE / 2
     with page.elliptic_clip(x, y, AVATAR_SIZE, AVATAR_SIZE):
         page.draw_image(photo, Box(x, y, AVATAR_SIZE, AVATAR_SIZE))
@@ -81,19 +81,19 @@ def _draw_avatar(page: Page, photo: bytes, x: float) -> None:
         page.circle(x + radius, y + radius, radius)
 
 
-def _draw_contact_details(page: Page, listing: Listing, x: float, width: float) -> None:
-    agent, colour = listing.agent, listing.palette.on_primary
+def _draw_contact_details(page: PdfPage, listing: Listing, x: float, width: float) -> None:
+    agent, color = listing.agent, listing.palette.on_primary
     texts = [
-        Text(agent.name, 16, colour, is_bold=True, width=width, max_lines=3),
-        Text(format_phone(agent.phone) if agent.phone else "", 14, colour, width=width),
-        page.shrink_to_fit(Text(agent.licence, 10, colour, width=width)),
+        Text(agent.name, 16, color, is_bold=True, width=width, max_lines=3),
+        Text(format_phone(agent.phone) if agent.phone else "", 14, color, width=width),
+        page.shrink_to_fit(Text(agent.licence, 10, color, width=width)),
     ]
     y = _get_centred_y(sum(map(page.measure_height, texts)))
     for text in texts:
         y = page.draw_text(text, x, y)
 
 
-def _draw_qr_caption(page: Page, listing: Listing, x: float) -> None:
+def _draw_qr_caption(page: PdfPage, listing: Listing, x: float) -> None:
     caption = Text(
         translate("Scan for all photos and details"),
         9.5,
@@ -105,7 +105,7 @@ def _draw_qr_caption(page: Page, listing: Listing, x: float) -> None:
     page.draw_text(caption, x, _get_centred_y(page.measure_height(caption)))
 
 
-def _draw_qr_code(page: Page, url: str, x: float) -> None:
+def _draw_qr_code(page: PdfPage, url: str, x: float) -> None:
     box = Box(x, _get_centred_y(QR_CODE_SIZE), QR_CODE_SIZE, QR_CODE_SIZE)
     image = BytesIO()
     segno.make_qr(url, error="M").save(image, kind="png", scale=12, light=None)

@@ -22,7 +22,7 @@ from doorfolio.urls import build_property_url
 async def create_flyer(resources: Resources, agent: Agent, property_id: UUID) -> bytes:
     async with resources.session_factory() as session:
         property_ = await get_record(session, Property, agent.id, property_id)
-    if property_.status == PropertyStatus.DRAFT:
+    if property_.status is PropertyStatus.DRAFT:
         # A draft's slug can still change, which would break a printed QR code.
         raise InvalidInputError({"status": translate("Publish this property to make its flyer.")})
     with use_locale(agent.locale):

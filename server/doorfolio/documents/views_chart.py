@@ -6,7 +6,7 @@ from babel.dates import format_skeleton
 from babel.numbers import format_decimal
 
 from doorfolio.documents.content import Listing
-from doorfolio.documents.page import Box, Page, Text
+from doorfolio.documents.page import Box, PdfPage, Text
 from doorfolio.stats.schemas import PropertyStatsResponse
 
 GRID_INTERVAL_COUNT = 4
@@ -17,7 +17,9 @@ DATE_LABEL_HEIGHT = 6
 BAR_GAP = 1.6
 
 
-def draw_views_chart(page: Page, listing: Listing, stats: PropertyStatsResponse, box: Box) -> None:
+def draw_views_chart(
+    page: PdfPage, listing: Listing, stats: PropertyStatsResponse, box: Box
+) -> None:
     plot = Box(
         box.x + VALUE_LABEL_WIDTH,
         box.y,
@@ -37,8 +39,8 @@ def draw_views_chart(page: Page, listing: Listing, stats: PropertyStatsResponse,
                 page.rect(x + BAR_GAP / 2, baseline_y - height, slot_width - BAR_GAP, height, "F")
         if index % DAYS_PER_DATE_LABEL == 0:
             date = format_skeleton("MMMd", day.date, locale=listing.locale)
-            colour = listing.palette.neutral.secondary_text
-            label = Text(date, 8, colour, width=DATE_LABEL_WIDTH, align="C")
+            color = listing.palette.neutral.secondary_text
+            label = Text(date, 8, color, width=DATE_LABEL_WIDTH, align="C")
             page.draw_text(label, x + (slot_width - DATE_LABEL_WIDTH) / 2, baseline_y + 1.5)
 
 
@@ -49,7 +51,7 @@ def get_grid_step(max_views: int) -> int:
     return math.ceil(min_step / magnitude) * magnitude
 
 
-def _draw_grid(page: Page, listing: Listing, plot: Box, grid_step: int) -> None:
+def _draw_grid(page: PdfPage, listing: Listing, plot: Box, grid_step: int) -> None:
     neutral = listing.palette.neutral
     for index in range(GRID_INTERVAL_COUNT + 1):
         y = plot.y + plot.height * (1 - index / GRID_INTERVAL_COUNT)

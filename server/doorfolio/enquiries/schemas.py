@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import MISSING, BaseModel, StrictBool
 
 from doorfolio.schemas import RequestModel, ResponseModel
-from doorfolio.sync.pagination import Page
+from doorfolio.sync.pagination import RecordPage
 
 
 class EnquirySubmission(BaseModel):
@@ -36,5 +36,5 @@ class EnquiryResponse(ResponseModel):
     updated_at: datetime
 
 
-class EnquiryPage(Page[EnquiryResponse]):
+class EnquiryPage(RecordPage[EnquiryResponse]):
     pass

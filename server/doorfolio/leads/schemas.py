@@ -19,7 +19,7 @@ from doorfolio.fields import (
 )
 from doorfolio.models import LeadInterest, LeadStatus, PropertyType
 from doorfolio.schemas import RequestModel, ResponseModel
-from doorfolio.sync.pagination import Page
+from doorfolio.sync.pagination import RecordPage
 from doorfolio.sync.writes import RecordCreate
 
 MAX_PREFERENCE_COUNT = 50
@@ -83,5 +83,5 @@ class LeadResponse(ResponseModel):
     updated_at: datetime
 
 
-class LeadPage(Page[LeadResponse]):
+class LeadPage(RecordPage[LeadResponse]):
     pass

@@ -41,12 +41,12 @@ async def request_upgrade(
     agent: CurrentAgent,
     session: DatabaseSession,
     resources: AppResources,
-    tasks: BackgroundTasks,
+    background_tasks: BackgroundTasks,
 ) -> SubscriptionResponse:
     """Ask the operator for an invoice. The response holds the current, unchanged plan."""
     await enforce_rate_limit(resources, UPGRADE_REQUEST_BY_AGENT, str(agent.id))
     offer = await offers.get_offer(session, body.offer_id)
     agent = await offers.record_upgrade_request(session, agent.id)
     mail = offers.build_upgrade_mail(agent, offer, resources.settings.billing_email)
-    tasks.add_task(try_send_mail, resources.mail_sender, mail)
+    background_tasks.add_task(try_send_mail, resources.mail_sender, mail)
     return build_subscription_response(agent)

@@ -17,7 +17,7 @@ from doorfolio.fields import (
 from doorfolio.media.keys import build_media_url
 from doorfolio.models import Agent, Photo, Property, PropertyStatus, PropertyType, TransactionType
 from doorfolio.schemas import RequestModel, ResponseModel
-from doorfolio.sync.pagination import Page
+from doorfolio.sync.pagination import RecordPage
 from doorfolio.sync.writes import RecordCreate
 from doorfolio.urls import build_property_url
 
@@ -104,7 +104,7 @@ class PropertyResponse(ResponseModel):
     published_at: datetime | None
 
 
-class PropertyPage(Page[PropertyResponse]):
+class PropertyPage(RecordPage[PropertyResponse]):
     pass
 
 

@@ -117,7 +117,7 @@ def _describe_agent(agent: Agent, base_url: str) -> JsonObject:
 
 def _describe_offer(price: Price, currency: str) -> JsonObject:
     amount = {"price": float(price.amount), "priceCurrency": currency}
-    if price.transaction == TransactionType.SALE:
+    if price.transaction is TransactionType.SALE:
         return {"@type": "Offer", **amount}
     return {
         "@type": "Offer",

@@ -140,7 +140,7 @@ def list_facts(property_: Property, locale: Locale) -> list[Fact]:
 
 
 def _format_sale_price_per_m2(property_: Property, locale: Locale) -> str | None:
-    is_for_sale = property_.transaction != TransactionType.RENT
+    is_for_sale = property_.transaction is not TransactionType.RENT
     if not (is_for_sale and property_.sale_price and property_.area_m2):
         return None
     unit_price = property_.sale_price / property_.area_m2

@@ -7,7 +7,7 @@ from pydantic import MISSING, Field
 from doorfolio.fields import IdList
 from doorfolio.models import ShortlistChoice
 from doorfolio.schemas import RequestModel, ResponseModel
-from doorfolio.sync.pagination import Page
+from doorfolio.sync.pagination import RecordPage
 from doorfolio.sync.writes import RecordCreate
 
 
@@ -40,5 +40,5 @@ class ShortlistResponse(ResponseModel):
     updated_at: datetime
 
 
-class ShortlistPage(Page[ShortlistResponse]):
+class ShortlistPage(RecordPage[ShortlistResponse]):
     pass

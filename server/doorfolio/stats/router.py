@@ -15,7 +15,7 @@ from doorfolio.stats import service
 from doorfolio.stats.schemas import PropertyStatsResponse, StatEventRequest
 from doorfolio.stats.visitors import renew_visitor_cookie
 
-EVENT_RATE_LIMIT = RateLimit("stat_event", max_requests=120, window=timedelta(minutes=1))
+STAT_EVENT_BY_ADDRESS = RateLimit("stat_event", max_requests=120, window=timedelta(minutes=1))
 
 router = APIRouter(tags=["stats"])
 
@@ -30,8 +30,8 @@ async def record_stat_event(
     resources: AppResources,
 ) -> None:
     """Count a view, click or share. Source `app` needs the owner's token; the others need none."""
-    await enforce_rate_limit(resources, EVENT_RATE_LIMIT, client_address)
-    if event.source == StatSource.APP:
+    await enforce_rate_limit(resources, STAT_EVENT_BY_ADDRESS, client_address)
+    if event.source is StatSource.APP:
         if agent is None:
             raise AuthenticationError
         async with open_transaction(resources.session_factory) as session:

@@ -93,7 +93,7 @@ async def record_agent_event(session: AsyncSession, event: StatEventRequest, age
     owned_property_query = select(Property.id).filter_by(id=event.property_id, agent_id=agent.id)
     if await session.scalar(owned_property_query) is None:
         raise NotFoundError
-    if event.type != StatEventType.SHARE:
+    if event.type is not StatEventType.SHARE:
         return
     if event.id is None or await _try_reserve_event_id(session, event, agent):
         await _count_event(await session.connection(), event, agent.time_zone, visitor_id=None)
@@ -150,7 +150,7 @@ async def _count_event(
         "property_id": event.property_id,
         "type": event.type,
         "source": event.source,
-        "is_view": event.type == StatEventType.VIEW,
+        "is_view": event.type is StatEventType.VIEW,
         "visitor_id": visitor_id,
         "now": now,
         "window_start": now - VIEW_DEDUPLICATION_WINDOW,

@@ -22,7 +22,7 @@ class PageRequest(BaseModel):
     limit: int = Field(default=MAX_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
 
 
-class Page(ResponseModel, Generic[ItemT]):
+class RecordPage(ResponseModel, Generic[ItemT]):
     items: list[ItemT]
     next_cursor: str | None
 

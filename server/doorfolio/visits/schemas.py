@@ -7,7 +7,7 @@ from pydantic import MISSING, Field
 from doorfolio.fields import Notes, Nullable, Timestamp
 from doorfolio.models import VisitStatus
 from doorfolio.schemas import RequestModel, ResponseModel
-from doorfolio.sync.pagination import Page
+from doorfolio.sync.pagination import RecordPage
 from doorfolio.sync.writes import RecordCreate
 
 DurationMinutes = Annotated[int, Field(strict=True, ge=15, le=480)]
@@ -45,5 +45,5 @@ class VisitResponse(ResponseModel):
     updated_at: datetime
 
 
-class VisitPage(Page[VisitResponse]):
+class VisitPage(RecordPage[VisitResponse]):
     pass

@@ -61,7 +61,7 @@ def test_qr_code_of_the_longest_public_url_decodes(agent_client):
     assert qr_code.text == property_["publicUrl"]
 
 
-def test_flyer_uses_the_colours_of_the_agent(agent_client):
+def test_flyer_uses_the_colors_of_the_agent(agent_client):
     patch_record(agent_client, "/agent", {"theme": {"primary": "#1E6B52"}})
 
     image = download_flyer(agent_client, create_active_property(agent_client)).image

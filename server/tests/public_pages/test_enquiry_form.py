@@ -1,6 +1,6 @@
 import pytest
 
-from doorfolio.public_pages.routes.enquiries import ENQUIRY_RATE_LIMIT
+from doorfolio.public_pages.routes.enquiries import ENQUIRY_BY_ADDRESS
 from tests.support.accounts import EMAIL
 from tests.support.pages import PROFILE_PATH, exhaust_rate_limit, fetch_page, get_texts, parse_page
 from tests.support.records import create_active_property, create_inactive_property, patch_record
@@ -151,7 +151,7 @@ def test_filled_honeypot_is_confirmed_but_discarded(client, agent_client, sent_m
 
 def test_enquiry_past_the_rate_limit_returns_the_filled_form(client, agent_client, database):
     post_enquiry(client)
-    exhaust_rate_limit(database, ENQUIRY_RATE_LIMIT)
+    exhaust_rate_limit(database, ENQUIRY_BY_ADDRESS)
 
     response = post_enquiry(client)
 

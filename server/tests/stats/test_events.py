@@ -5,7 +5,7 @@ import pytest
 from sqlalchemy import select, update
 
 from doorfolio.models import StatEvent, ViewDeduplication
-from doorfolio.stats.router import EVENT_RATE_LIMIT
+from doorfolio.stats.router import STAT_EVENT_BY_ADDRESS
 from tests.support.database import record_queries
 from tests.support.live_server import run_concurrently
 from tests.support.pages import exhaust_rate_limit, fetch_stats, fetch_totals, post_event
@@ -130,7 +130,7 @@ def test_public_event_is_rejected_after_a_deletion_request(client, agent_client,
 
 def test_event_past_the_rate_limit_is_not_counted(client, agent_client, database, property_):
     post_event(client, property_, "click")
-    exhaust_rate_limit(database, EVENT_RATE_LIMIT)
+    exhaust_rate_limit(database, STAT_EVENT_BY_ADDRESS)
 
     response = post_event(client, property_, "click")
 

@@ -25,7 +25,7 @@ from doorfolio.rate_limits.service import RateLimit, enforce_rate_limit
 from doorfolio.resources import Resources
 from doorfolio.urls import build_profile_url, build_property_url
 
-ENQUIRY_RATE_LIMIT = RateLimit("enquiry", max_requests=10, window=timedelta(minutes=15))
+ENQUIRY_BY_ADDRESS = RateLimit("enquiry", max_requests=10, window=timedelta(minutes=15))
 
 router = APIRouter()
 
@@ -50,7 +50,7 @@ async def post_enquiry(
         return _redirect_to_confirmation(agent_slug, property_slug)
     with use_locale(agent.locale):
         try:
-            await enforce_rate_limit(resources, ENQUIRY_RATE_LIMIT, client_address)
+            await enforce_rate_limit(resources, ENQUIRY_BY_ADDRESS, client_address)
             async with open_transaction(resources.session_factory) as session:
                 enquiry = await submit_enquiry(session, agent.id, form)
         except ApiError as error:
