@@ -17,9 +17,10 @@ from doorfolio.lead_import.text_lines import open_text
 CARD_START_PATTERN = re.compile(r"BEGIN:VCARD", re.IGNORECASE)
 BLANK_LINE_PATTERN = re.compile(r"(?>\r\n|\r|\n)[ \t]*(?=[\r\n])")
 PROPERTY_NAME_PATTERN = re.compile(r"(?:[\w-]+\.)?(?P<name>[\w-]+)[;:]")
-USED_PROPERTY_NAMES = {"BEGIN", "END", "FN", "N", "TEL", "EMAIL", "NOTE"}
+USED_PROPERTY_NAMES = {"FN", "N", "TEL", "EMAIL", "NOTE"}
 
-Card = list[ContentLine]
+# Pairs of a property name and its line, which is parsed only if its value is needed.
+Card = list[tuple[str, str]]
 
 
 def is_vcard(text: str) -> bool:
@@ -44,30 +45,30 @@ def read_vcards(text: str) -> list[RawContact]:
 def _iterate_cards(text: str) -> Iterator[Card]:
     # A vCard 2.1 can contain another one, which describes the contact's assistant.
     open_cards: list[Card] = []
-    for line in _iterate_used_lines(text):
-        if line.name == "BEGIN":
+    for property_name, line in _iterate_named_lines(text):
+        if property_name == "BEGIN":
             open_cards.append([])
-        elif line.name == "END":
+        elif property_name == "END":
             card = open_cards.pop()
             if not open_cards:
                 yield card
-        elif len(open_cards[-1]) < MAX_COLUMN_COUNT:
-            open_cards[-1].append(line)
-        else:
-            raise ValueError(f"A card has more than {MAX_COLUMN_COUNT} values")
+        elif property_name in USED_PROPERTY_NAMES:
+            open_cards[-1].append((property_name, line))
+            if len(open_cards[-1]) > MAX_COLUMN_COUNT:
+                raise ValueError(f"A card has more than {MAX_COLUMN_COUNT} values")
     if open_cards:
         raise ValueError("A card has no END line")
 
 
-def _iterate_used_lines(text: str) -> Iterator[ContentLine]:
+def _iterate_named_lines(text: str) -> Iterator[tuple[str, str]]:
     # A blank line would end a folded value early.
     stream = open_text(BLANK_LINE_PATTERN.sub("", text.lstrip()))
     # allowQP joins the quoted-printable lines of vCard 2.1, which Android exports.
     for line, _ in getLogicalLines(stream, allowQP=True):
         name_match = PROPERTY_NAME_PATTERN.match(line)
-        # A line without a property name is parsed too, so that vobject reports it.
-        if name_match is None or name_match["name"].upper() in USED_PROPERTY_NAMES:
-            yield textLineToContentLine(line)
+        if name_match is None:
+            raise ValueError("A line has no property name")
+        yield name_match["name"].upper(), line
 
 
 def _convert_card(card: Card, card_number: int) -> RawContact:
@@ -82,8 +83,9 @@ def _convert_card(card: Card, card_number: int) -> RawContact:
 
 
 def _decode_values(card: Card, property_name: str) -> list[str]:
-    lines = [line for line in card if line.name == property_name and not _is_fax_number(line)]
-    return [value for value in map(_decode_value, lines) if value]
+    lines = [textLineToContentLine(line) for name, line in card if name == property_name]
+    values = [_decode_value(line) for line in lines if not _is_fax_number(line)]
+    return [value for value in values if value]
 
 
 def _decode_value(line: ContentLine) -> str:
