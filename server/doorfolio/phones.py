@@ -11,7 +11,11 @@ BRAZIL_CALLING_CODE = 55
 MEXICO_CALLING_CODE = 52
 BRAZIL_EIGHT_DIGIT_MOBILE = re.compile(r"(?P<area_code>\d{2})(?P<subscriber>[6-9]\d{7})")
 MEXICO_PREFIXED_MOBILE = re.compile(r"1(?P<national_number>\d{10})")
+# "98888-777" is a nine-digit mobile that lacks a digit, not an eight-digit one.
+BRAZIL_TRUNCATED_MOBILE = re.compile(r"\b9\d{4}\D\d{3}$")
 TRAILING_LABEL_PATTERN = re.compile(r"(?<=\d)\D+$")
+# phonenumbers drops a single letter, such as an O typed for a zero. An x starts an extension.
+MISTYPED_DIGIT_PATTERN = re.compile(r"\d\W*[a-wyz]\W*\d", re.IGNORECASE)
 
 
 def normalize_phone(text: str, country_code: str) -> str | None:
@@ -21,11 +25,14 @@ def normalize_phone(text: str, country_code: str) -> str | None:
     """
     # phonenumbers reads letters, such as those of "(WhatsApp)", as keypad digits.
     unlabeled_text = TRAILING_LABEL_PATTERN.sub("", " ".join(text.split()))
-    if phonenumbers.is_alpha_number(unlabeled_text):
+    if phonenumbers.is_alpha_number(unlabeled_text) or MISTYPED_DIGIT_PATTERN.search(text):
         return None
     try:
         number = phonenumbers.parse(unlabeled_text, country_code)
     except phonenumbers.NumberParseException:
+        return None
+    is_brazilian = number.country_code == BRAZIL_CALLING_CODE
+    if is_brazilian and BRAZIL_TRUNCATED_MOBILE.search(unlabeled_text):
         return None
     _convert_legacy_mobile(number)
     if not phonenumbers.is_valid_number(number):
