@@ -11,7 +11,6 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from doorfolio.auth.passwords import hash_password
-from doorfolio.auth.rate_limits import RECOVERY_BY_ADDRESS, RECOVERY_BY_EMAIL
 from doorfolio.auth.schemas import PasswordResetRequest
 from doorfolio.auth.service import find_agent_by_email
 from doorfolio.auth.tokens import revoke_all_tokens
@@ -22,6 +21,7 @@ from doorfolio.i18n import translate, use_locale
 from doorfolio.mail import Mail, try_send_mail
 from doorfolio.models import Agent, RecoveryCode
 from doorfolio.models.base import get_current_time
+from doorfolio.rate_limits import limits
 from doorfolio.rate_limits.service import enforce_rate_limit
 from doorfolio.resources import Resources
 from doorfolio.sync.versions import lock_agent
@@ -45,8 +45,8 @@ async def send_recovery_code(resources: Resources, email: str, client_address: s
     This runs after the response, so the response time does not reveal which case applied.
     """
     try:
-        await enforce_rate_limit(resources, RECOVERY_BY_ADDRESS, client_address)
-        await enforce_rate_limit(resources, RECOVERY_BY_EMAIL, email)
+        await enforce_rate_limit(resources, limits.RECOVERY_BY_ADDRESS, client_address)
+        await enforce_rate_limit(resources, limits.RECOVERY_BY_EMAIL, email)
     except RateLimitError:
         return
     code = "".join(secrets.choice(string.digits) for _ in range(CODE_LENGTH))

@@ -4,7 +4,7 @@ from fastapi import APIRouter, BackgroundTasks
 
 from doorfolio.agents.schemas import build_agent_response
 from doorfolio.agents.slugs import is_slug_available
-from doorfolio.auth import rate_limits, recovery, service, tokens
+from doorfolio.auth import recovery, service, tokens
 from doorfolio.auth.dependencies import BearerCredentials, OptionalAgent
 from doorfolio.auth.schemas import (
     PasswordResetRequest,
@@ -19,6 +19,7 @@ from doorfolio.dependencies import AppResources, DatabaseSession
 from doorfolio.errors import AuthenticationError
 from doorfolio.fields import AgentSlug
 from doorfolio.i18n import translate
+from doorfolio.rate_limits import limits
 from doorfolio.rate_limits.dependencies import ClientAddress
 from doorfolio.rate_limits.service import enforce_rate_limit, reset_rate_limit
 
@@ -32,7 +33,7 @@ async def sign_up(
     session: DatabaseSession,
     resources: AppResources,
 ) -> SessionResponse:
-    await enforce_rate_limit(resources, rate_limits.SIGN_UP_BY_ADDRESS, client_address)
+    await enforce_rate_limit(resources, limits.SIGN_UP_BY_ADDRESS, client_address)
     agent = await service.create_agent(session, body)
     return SessionResponse(
         token=tokens.create_token(session, agent.id),
@@ -47,10 +48,10 @@ async def sign_in(
     session: DatabaseSession,
     resources: AppResources,
 ) -> SessionResponse:
-    await enforce_rate_limit(resources, rate_limits.SIGN_IN_BY_ADDRESS, client_address)
-    await enforce_rate_limit(resources, rate_limits.SIGN_IN_BY_EMAIL, body.email)
+    await enforce_rate_limit(resources, limits.SIGN_IN_BY_ADDRESS, client_address)
+    await enforce_rate_limit(resources, limits.SIGN_IN_BY_EMAIL, body.email)
     agent = await service.verify_credentials(session, resources.autocommit_engine, body)
-    await reset_rate_limit(resources, rate_limits.SIGN_IN_BY_EMAIL, body.email)
+    await reset_rate_limit(resources, limits.SIGN_IN_BY_EMAIL, body.email)
     return SessionResponse(
         token=tokens.create_token(session, agent.id),
         agent=build_agent_response(agent, resources.settings.public_base_url),
@@ -84,10 +85,10 @@ async def reset_password(
     session: DatabaseSession,
     resources: AppResources,
 ) -> None:
-    await enforce_rate_limit(resources, rate_limits.RESET_BY_ADDRESS, client_address)
+    await enforce_rate_limit(resources, limits.RESET_BY_ADDRESS, client_address)
     await recovery.reset_password(session, resources, body)
     # The failed sign-ins that led to the reset must not block the new password.
-    await reset_rate_limit(resources, rate_limits.SIGN_IN_BY_EMAIL, body.email)
+    await reset_rate_limit(resources, limits.SIGN_IN_BY_EMAIL, body.email)
 
 
 @router.get("/slugs/{slug}")
@@ -99,6 +100,6 @@ async def check_slug(
     resources: AppResources,
 ) -> SlugAvailabilityResponse:
     """With a token, the caller's own current and earlier slugs count as available."""
-    await enforce_rate_limit(resources, rate_limits.SLUG_CHECK_BY_ADDRESS, client_address)
+    await enforce_rate_limit(resources, limits.SLUG_CHECK_BY_ADDRESS, client_address)
     is_available = await is_slug_available(session, slug, agent.id if agent else None)
     return SlugAvailabilityResponse(slug=slug, available=is_available)

@@ -51,7 +51,7 @@ async def remove_property_photo(
     photo = _find_photo(property_, photo_id)
     if photo is None:
         raise NotFoundError
-    if property_.status == PropertyStatus.ACTIVE and len(property_.photos) == 1:
+    if property_.status is PropertyStatus.ACTIVE and len(property_.photos) == 1:
         raise InvalidInputError(
             {"photos": translate("An active listing needs a photo. Add another one first.")}
         )

@@ -1,4 +1,3 @@
-from datetime import timedelta
 from http import HTTPStatus
 
 from fastapi import APIRouter, BackgroundTasks
@@ -16,9 +15,8 @@ from doorfolio.plans.schemas import (
     build_plan_limits_response,
     build_subscription_response,
 )
-from doorfolio.rate_limits.service import RateLimit, enforce_rate_limit
-
-UPGRADE_REQUEST_BY_AGENT = RateLimit("upgrade_request", max_requests=5, window=timedelta(hours=1))
+from doorfolio.rate_limits import limits
+from doorfolio.rate_limits.service import enforce_rate_limit
 
 router = APIRouter(tags=["plans"])
 
@@ -44,7 +42,7 @@ async def request_upgrade(
     background_tasks: BackgroundTasks,
 ) -> SubscriptionResponse:
     """Ask the operator for an invoice. The response holds the current, unchanged plan."""
-    await enforce_rate_limit(resources, UPGRADE_REQUEST_BY_AGENT, str(agent.id))
+    await enforce_rate_limit(resources, limits.UPGRADE_REQUEST_BY_AGENT, str(agent.id))
     offer = await offers.get_offer(session, body.offer_id)
     agent = await offers.record_upgrade_request(session, agent.id)
     mail = offers.build_upgrade_mail(agent, offer, resources.settings.billing_email)

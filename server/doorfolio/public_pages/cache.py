@@ -11,12 +11,12 @@ from cachetools import LRUCache
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from doorfolio.public_pages.queries import SiteVersion
-from doorfolio.public_pages.rendering import Page
+from doorfolio.public_pages.rendering import RenderedPage
 from doorfolio.resources import Resources
 
 MAX_CACHE_BYTES = 24 * 1024 * 1024
 
-page_cache: LRUCache[Hashable, Page] = LRUCache(
+page_cache: LRUCache[Hashable, RenderedPage] = LRUCache(
     MAX_CACHE_BYTES, getsizeof=lambda page: len(page.html) + len(page.gzipped_html)
 )
 
@@ -25,8 +25,8 @@ async def get_or_render_page(
     resources: Resources,
     site_version: SiteVersion | None,
     render_inputs: Hashable,
-    render: Callable[[AsyncSession], Awaitable[Page]],
-) -> Page:
+    render: Callable[[AsyncSession], Awaitable[RenderedPage]],
+) -> RenderedPage:
     """Return the page from the cache or from `render`.
 
     render_inputs must identify the page within the account, and hold every other request value

@@ -43,12 +43,12 @@ async def find_shortlist_site_version(engine: AsyncEngine, token: str) -> SiteVe
 
 async def find_agent(session: AsyncSession, agent_slug: str) -> Agent | None:
     query = select(Agent).where(Agent.slug == agent_slug, IS_AGENT_PUBLIC)
-    return (await session.scalars(query)).first()
+    return await session.scalar(query)
 
 
 async def find_property_by_slug(session: AsyncSession, agent: Agent, slug: str) -> Property | None:
     query = select(Property).where(_match_active_properties(agent), Property.slug == slug)
-    return (await session.scalars(query)).first()
+    return await session.scalar(query)
 
 
 async def list_properties_by_id(

@@ -38,7 +38,7 @@ templates.globals.update(
 
 
 @dataclass(frozen=True)
-class Page:
+class RenderedPage:
     status_code: int
     html: bytes
     # Kept with the page, so that a cache hit compresses nothing.
@@ -53,7 +53,7 @@ def render_page(
     *,
     status_code: int = HTTPStatus.OK,
     **context: object,
-) -> Page:
+) -> RenderedPage:
     """Render template_name in the current locale. A page with no agent has the brand colors."""
     palette = BRAND_PALETTE
     if agent:
@@ -69,7 +69,9 @@ def render_page(
         **context,
     )
     body = html.encode()
-    return Page(status_code, body, gzip.compress(body), _build_content_security_policy(stylesheet))
+    return RenderedPage(
+        status_code, body, gzip.compress(body), _build_content_security_policy(stylesheet)
+    )
 
 
 def _build_theme_rule(palette: Palette) -> str:

@@ -2,7 +2,7 @@ from fastapi import Request
 from fastapi.responses import HTMLResponse
 
 from doorfolio.errors import ApiError
-from doorfolio.public_pages.rendering import Page
+from doorfolio.public_pages.rendering import RenderedPage
 
 READ_METHODS = ["GET", "HEAD"]
 PAGE_PATH_PREFIXES = ("/@", "/s/")
@@ -15,7 +15,7 @@ def is_page_request(request: Request) -> bool:
     return "route" not in request.scope and "text/html" in request.headers.get("Accept", "")
 
 
-def build_page_response(request: Request, page: Page) -> HTMLResponse:
+def build_page_response(request: Request, page: RenderedPage) -> HTMLResponse:
     headers = {
         "Cache-Control": "private, no-cache",
         "Content-Security-Policy": page.content_security_policy,
@@ -28,7 +28,7 @@ def build_page_response(request: Request, page: Page) -> HTMLResponse:
     return HTMLResponse(page.gzipped_html, page.status_code, headers)
 
 
-def build_error_response(request: Request, page: Page, error: ApiError) -> HTMLResponse:
+def build_error_response(request: Request, page: RenderedPage, error: ApiError) -> HTMLResponse:
     """Return page with the status code and headers of error."""
     response = build_page_response(request, page)
     response.status_code = error.status_code

@@ -18,7 +18,7 @@ from doorfolio.public_pages.metadata import (
     build_shortlist_metadata,
 )
 from doorfolio.public_pages.presenters import build_public_property
-from doorfolio.public_pages.rendering import Page, render_page
+from doorfolio.public_pages.rendering import RenderedPage, render_page
 from doorfolio.public_pages.schemas import EnquiryFormState, ProfileFilter
 
 # Fills the last row of a grid with one, two or three columns.
@@ -33,7 +33,7 @@ async def render_profile_page(
     profile_filter: ProfileFilter,
     enquiry: EnquiryFormState,
     base_url: str,
-) -> Page:
+) -> RenderedPage:
     """Render one page of the agent's properties. A page number past the end gives the last page."""
     agent = await queries.find_agent(session, agent_slug)
     if agent is None:
@@ -69,7 +69,7 @@ async def render_property_page(
     property_slug: str,
     enquiry: EnquiryFormState,
     base_url: str,
-) -> Page:
+) -> RenderedPage:
     agent = await queries.find_agent(session, agent_slug)
     if agent is None:
         return render_missing_page(title=translate("This listing is no longer available"))
@@ -90,7 +90,7 @@ async def render_property_page(
         )
 
 
-async def render_shortlist_page(session: AsyncSession, token: str, base_url: str) -> Page:
+async def render_shortlist_page(session: AsyncSession, token: str, base_url: str) -> RenderedPage:
     row = await queries.find_shortlist(session, token)
     if row is None:
         return render_missing_page()
@@ -112,7 +112,7 @@ def build_shortlist_path(token: str) -> str:
     return f"/s/{token}"
 
 
-def render_missing_page(title: str | None = None) -> Page:
+def render_missing_page(title: str | None = None) -> RenderedPage:
     """Render the 404 page of a link that leads to no agent, in the visitor's language."""
     metadata = PageMetadata(
         title=title or translate("This page is no longer available"),
@@ -121,7 +121,7 @@ def render_missing_page(title: str | None = None) -> Page:
     return render_page("unavailable.html", None, metadata, status_code=HTTPStatus.NOT_FOUND)
 
 
-def render_error_page(error: ApiError) -> Page:
+def render_error_page(error: ApiError) -> RenderedPage:
     """Render a failure in the visitor's language, without using the database."""
     if error.status_code == HTTPStatus.NOT_FOUND:
         return render_missing_page()
@@ -129,7 +129,7 @@ def render_error_page(error: ApiError) -> Page:
     return render_page("unavailable.html", None, metadata, status_code=error.status_code)
 
 
-async def _render_unavailable_listing_page(session: AsyncSession, agent: Agent) -> Page:
+async def _render_unavailable_listing_page(session: AsyncSession, agent: Agent) -> RenderedPage:
     suggestions = await queries.list_newest_properties(
         session, agent, limit=SUGGESTED_PROPERTY_COUNT
     )

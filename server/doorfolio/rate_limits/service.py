@@ -1,8 +1,6 @@
 """Fixed-window rate limits, counted in PostgreSQL so that every server process shares them."""
 
 import math
-from dataclasses import dataclass
-from datetime import timedelta
 
 from sqlalchemy import delete, text
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -11,6 +9,7 @@ from doorfolio.errors import RateLimitError
 from doorfolio.hashing import compute_keyed_hash
 from doorfolio.models import RateLimitCounter
 from doorfolio.models.base import get_current_time
+from doorfolio.rate_limits.limits import RateLimit
 from doorfolio.resources import Resources
 
 COUNT_REQUEST_STATEMENT = text("""
@@ -23,13 +22,6 @@ COUNT_REQUEST_STATEMENT = text("""
             WHEN counter.expires_at > :now THEN counter.expires_at ELSE :expires_at END
     RETURNING request_count, expires_at
 """)
-
-
-@dataclass(frozen=True)
-class RateLimit:
-    name: str
-    max_requests: int
-    window: timedelta
 
 
 async def enforce_rate_limit(resources: Resources, rate_limit: RateLimit, subject: str) -> None:

@@ -1,4 +1,3 @@
-from datetime import timedelta
 from http import HTTPStatus
 from uuid import UUID
 
@@ -9,13 +8,12 @@ from doorfolio.database import open_transaction
 from doorfolio.dependencies import AppResources, DatabaseSession
 from doorfolio.errors import AuthenticationError
 from doorfolio.models import StatSource
+from doorfolio.rate_limits import limits
 from doorfolio.rate_limits.dependencies import ClientAddress
-from doorfolio.rate_limits.service import RateLimit, enforce_rate_limit
+from doorfolio.rate_limits.service import enforce_rate_limit
 from doorfolio.stats import service
 from doorfolio.stats.schemas import PropertyStatsResponse, StatEventRequest
 from doorfolio.stats.visitors import renew_visitor_cookie
-
-STAT_EVENT_BY_ADDRESS = RateLimit("stat_event", max_requests=120, window=timedelta(minutes=1))
 
 router = APIRouter(tags=["stats"])
 
@@ -30,7 +28,7 @@ async def record_stat_event(
     resources: AppResources,
 ) -> None:
     """Count a view, click or share. Source `app` needs the owner's token; the others need none."""
-    await enforce_rate_limit(resources, STAT_EVENT_BY_ADDRESS, client_address)
+    await enforce_rate_limit(resources, limits.STAT_EVENT_BY_ADDRESS, client_address)
     if event.source is StatSource.APP:
         if agent is None:
             raise AuthenticationError

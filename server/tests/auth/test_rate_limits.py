@@ -3,10 +3,10 @@ from dataclasses import replace
 import httpx2
 import pytest
 
-from doorfolio.auth import rate_limits
+from doorfolio.rate_limits import limits
 from tests.support.accounts import EMAIL, PASSWORD, build_sign_up_body, post_sign_in
 
-SIGN_IN_ATTEMPT_LIMIT = rate_limits.SIGN_IN_BY_EMAIL.max_requests
+SIGN_IN_ATTEMPT_LIMIT = limits.SIGN_IN_BY_EMAIL.max_requests
 
 
 def fail_sign_ins(client, attempt_count=SIGN_IN_ATTEMPT_LIMIT):
@@ -15,8 +15,8 @@ def fail_sign_ins(client, attempt_count=SIGN_IN_ATTEMPT_LIMIT):
 
 
 def allow_one_request(monkeypatch, limit_name):
-    rate_limit = replace(getattr(rate_limits, limit_name), max_requests=1)
-    monkeypatch.setattr(rate_limits, limit_name, rate_limit)
+    rate_limit = replace(getattr(limits, limit_name), max_requests=1)
+    monkeypatch.setattr(limits, limit_name, rate_limit)
 
 
 def check_slug_through_proxy(live_server, client_address):

@@ -3,8 +3,8 @@ from unittest.mock import AsyncMock
 
 import pytest
 
-from doorfolio.auth.rate_limits import RECOVERY_BY_EMAIL, SIGN_IN_BY_EMAIL
 from doorfolio.mail import MailDeliveryError
+from doorfolio.rate_limits.limits import RECOVERY_BY_EMAIL, SIGN_IN_BY_EMAIL
 from tests.support.accounts import EMAIL, PASSWORD, post_sign_in
 from tests.support.live_server import run_concurrently
 

@@ -2,7 +2,7 @@ import pytest
 from fastapi.testclient import TestClient
 
 from dev.app import create_dev_app
-from doorfolio.plans.router import UPGRADE_REQUEST_BY_AGENT
+from doorfolio.rate_limits.limits import UPGRADE_REQUEST_BY_AGENT
 from tests.support.accounts import EMAIL, build_sign_up_body
 from tests.support.plans import get_plan, grant_premium, post_upgrade_request
 from tests.support.records import get_invalid_fields

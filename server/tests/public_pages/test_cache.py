@@ -1,7 +1,7 @@
 import pytest
 
 from doorfolio.public_pages.cache import MAX_CACHE_BYTES, page_cache
-from doorfolio.public_pages.rendering import Page
+from doorfolio.public_pages.rendering import RenderedPage
 from tests.support.database import record_queries
 from tests.support.pages import PROFILE_PATH, fetch_page, get_card_titles, get_texts
 from tests.support.photos import upload_photo
@@ -77,7 +77,7 @@ def test_filter_is_part_of_the_key(client, property_):
 
 
 def test_cache_evicts_the_oldest_page_past_its_byte_limit():
-    large_page = Page(200, bytes(MAX_CACHE_BYTES // 2), b"compressed", "")
+    large_page = RenderedPage(200, bytes(MAX_CACHE_BYTES // 2), b"compressed", "")
 
     page_cache.update(first=large_page, second=large_page)
 

@@ -1,6 +1,6 @@
 import pytest
 
-from doorfolio.public_pages.routes.shortlists import ANSWER_RATE_LIMIT
+from doorfolio.rate_limits.limits import SHORTLIST_ANSWER_BY_ADDRESS
 from tests.support.pages import (
     exhaust_rate_limit,
     fetch_page,
@@ -135,7 +135,7 @@ def test_answer_after_deactivation_returns_to_the_page(client, agent_client, sho
 
 def test_answer_past_the_rate_limit_is_not_saved(client, agent_client, database, shortlist):
     post_answer(client, shortlist, "interested")
-    exhaust_rate_limit(database, ANSWER_RATE_LIMIT)
+    exhaust_rate_limit(database, SHORTLIST_ANSWER_BY_ADDRESS)
 
     response = post_answer(client, shortlist, "not_interested")
 

@@ -5,7 +5,7 @@ import pytest
 from sqlalchemy import select, update
 
 from doorfolio.models import StatEvent, ViewDeduplication
-from doorfolio.stats.router import STAT_EVENT_BY_ADDRESS
+from doorfolio.rate_limits.limits import STAT_EVENT_BY_ADDRESS
 from tests.support.database import record_queries
 from tests.support.live_server import run_concurrently
 from tests.support.pages import exhaust_rate_limit, fetch_stats, fetch_totals, post_event

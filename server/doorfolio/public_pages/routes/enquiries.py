@@ -1,4 +1,3 @@
-from datetime import timedelta
 from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
@@ -17,15 +16,14 @@ from doorfolio.mail import try_send_mail
 from doorfolio.models import Agent
 from doorfolio.public_pages import queries, service
 from doorfolio.public_pages.presenters import RELATIVE_BASE_URL
-from doorfolio.public_pages.rendering import Page
+from doorfolio.public_pages.rendering import RenderedPage
 from doorfolio.public_pages.responses import READ_METHODS, build_error_response, build_page_response
 from doorfolio.public_pages.schemas import EnquiryForm, EnquiryFormState, PathSegment, ProfileFilter
+from doorfolio.rate_limits import limits
 from doorfolio.rate_limits.dependencies import ClientAddress
-from doorfolio.rate_limits.service import RateLimit, enforce_rate_limit
+from doorfolio.rate_limits.service import enforce_rate_limit
 from doorfolio.resources import Resources
 from doorfolio.urls import build_profile_url, build_property_url
-
-ENQUIRY_BY_ADDRESS = RateLimit("enquiry", max_requests=10, window=timedelta(minutes=15))
 
 router = APIRouter()
 
@@ -50,7 +48,7 @@ async def post_enquiry(
         return _redirect_to_confirmation(agent_slug, property_slug)
     with use_locale(agent.locale):
         try:
-            await enforce_rate_limit(resources, ENQUIRY_BY_ADDRESS, client_address)
+            await enforce_rate_limit(resources, limits.ENQUIRY_BY_ADDRESS, client_address)
             async with open_transaction(resources.session_factory) as session:
                 enquiry = await submit_enquiry(session, agent.id, form)
         except ApiError as error:
@@ -82,7 +80,7 @@ async def _render_form_error(
     property_slug: str | None,
     form: EnquiryForm,
     error: ApiError,
-) -> Page:
+) -> RenderedPage:
     has_field_error = any(name in EnquiryForm.model_fields for name in error.field_errors)
     message = translate("Check the marked fields.") if has_field_error else error.message
     state = EnquiryFormState(values=form, error_message=message, field_errors=error.field_errors)

@@ -1,5 +1,4 @@
 from contextlib import suppress
-from datetime import timedelta
 from functools import partial
 from http import HTTPStatus
 from typing import Annotated
@@ -17,11 +16,10 @@ from doorfolio.public_pages.rendering import render_page
 from doorfolio.public_pages.responses import READ_METHODS, build_error_response, build_page_response
 from doorfolio.public_pages.schemas import PathSegment, ShortlistAnswerForm
 from doorfolio.public_pages.service import build_shortlist_path, render_shortlist_page
+from doorfolio.rate_limits import limits
 from doorfolio.rate_limits.dependencies import ClientAddress
-from doorfolio.rate_limits.service import RateLimit, enforce_rate_limit
+from doorfolio.rate_limits.service import enforce_rate_limit
 from doorfolio.shortlists.service import record_answer
-
-ANSWER_RATE_LIMIT = RateLimit("shortlist_answer", max_requests=60, window=timedelta(minutes=1))
 
 router = APIRouter()
 
@@ -49,7 +47,7 @@ async def post_shortlist_answer(
     session: DatabaseSession,
 ) -> Response:
     try:
-        await enforce_rate_limit(resources, ANSWER_RATE_LIMIT, client_address)
+        await enforce_rate_limit(resources, limits.SHORTLIST_ANSWER_BY_ADDRESS, client_address)
     except RateLimitError as error:
         metadata = PageMetadata(translate("Your answer wasn't saved"), error.message)
         return build_error_response(request, render_page("unavailable.html", None, metadata), error)
