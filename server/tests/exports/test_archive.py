@@ -11,18 +11,10 @@ from tests.support.exports import download_export, read_json, read_sheet_rows
 from tests.support.photos import upload_agent_photo
 from tests.support.records import (
     create_draft_property,
-    create_enquiry,
-    create_shortlist,
-    create_visit,
+    create_record_of_each_type,
 )
 
 TABLE_NAMES = ["properties", "leads", "visits", "enquiries", "shortlists"]
-
-
-def create_record_of_each_type(client, database):
-    create_shortlist(client)
-    create_visit(client)
-    create_enquiry(client, database)
 
 
 def insert_leads(client, database, lead_count):

@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.lead_import import import_leads, list_leads, post_lead_file
 from tests.support.live_server import run_concurrently
+from tests.support.sync import get_latest_cursor, pull_page
 
 TWO_LEADS_CSV = "Name,Phone,E-mail\nAna,31988887777,ana@example.com\nBia,31977776666,\n"
 
@@ -56,9 +57,9 @@ def test_import_past_lead_cap_adds_nothing(agent_client, database):
 
 
 def test_sync_returns_imported_leads(agent_client):
-    cursor = agent_client.get("/sync").json()["nextCursor"]
+    cursor = get_latest_cursor(agent_client)
     import_leads(agent_client, TWO_LEADS_CSV)
 
-    changes = agent_client.get("/sync", params={"cursor": cursor}).json()
+    changes = pull_page(agent_client, cursor)
 
     assert [lead["name"] for lead in changes["leads"]] == ["Ana", "Bia"]

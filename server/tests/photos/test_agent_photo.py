@@ -1,14 +1,15 @@
 from doorfolio.media.keys import list_file_keys
 from tests.support.photos import build_photo_files, list_stored_files, upload_agent_photo
 from tests.support.records import get_invalid_fields
+from tests.support.sync import get_latest_cursor, pull_page
 
 
 def test_agent_photo_reaches_other_devices_through_sync(agent_client):
-    cursor = agent_client.get("/sync").json()["nextCursor"]
+    cursor = get_latest_cursor(agent_client)
 
     agent = upload_agent_photo(agent_client)
 
-    changes = agent_client.get("/sync", params={"cursor": cursor}).json()
+    changes = pull_page(agent_client, cursor)
     assert changes["agent"]["photoUrl"].endswith(agent["photoStorageKey"])
 
 

@@ -3,6 +3,7 @@ import pytest
 from tests.support.photos import post_photo
 from tests.support.plans import expire_premium, get_plan, grant_premium, set_free_limits
 from tests.support.records import create_active_property, create_draft_property, delete_record
+from tests.support.sync import get_latest_cursor, pull_page
 
 
 @pytest.fixture(autouse=True)
@@ -66,11 +67,11 @@ def test_downgrade_hides_the_page_of_a_surplus_property(client, active_propertie
 
 
 def test_downgrade_reaches_devices_through_sync(agent_client, active_properties, end_premium):
-    cursor = agent_client.get("/sync").json()["nextCursor"]
+    cursor = get_latest_cursor(agent_client)
 
     end_premium()
 
-    changes = agent_client.get("/sync", params={"cursor": cursor}).json()
+    changes = pull_page(agent_client, cursor)
     assert changes["agent"]["plan"] == "free"
     assert [item["id"] for item in changes["properties"]] == [active_properties[2]["id"]]
 
@@ -94,7 +95,8 @@ def test_activation_is_allowed_again_at_the_limit(agent_client, active_propertie
 def test_editing_is_allowed_above_the_limit(agent_client, active_properties, end_premium):
     end_premium()
 
-    response = agent_client.patch(f"/properties/{active_properties[0]['id']}", json={"parking": 2})
+    body = {"parking": 2, "status": "active"}
+    response = agent_client.patch(f"/properties/{active_properties[0]['id']}", json=body)
 
     assert response.status_code == 200
 

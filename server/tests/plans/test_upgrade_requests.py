@@ -6,6 +6,7 @@ from doorfolio.rate_limits.limits import UPGRADE_REQUEST_BY_AGENT
 from tests.support.accounts import EMAIL, build_sign_up_body
 from tests.support.plans import get_plan, grant_premium, post_upgrade_request
 from tests.support.records import get_invalid_fields
+from tests.support.sync import get_latest_cursor, pull_page
 
 PLAN_FIELDS = [("plan", "premium"), ("planExpiresAt", "2099-01-01T00:00:00Z")]
 
@@ -29,11 +30,11 @@ def test_upgrade_request_mails_the_offer_to_the_operator(agent_client, sent_mail
 
 
 def test_pending_upgrade_reaches_devices_through_sync(agent_client):
-    cursor = agent_client.get("/sync").json()["nextCursor"]
+    cursor = get_latest_cursor(agent_client)
 
     post_upgrade_request(agent_client)
 
-    changes = agent_client.get("/sync", params={"cursor": cursor}).json()
+    changes = pull_page(agent_client, cursor)
     assert changes["agent"]["upgradeRequestedAt"] is not None
 
 
