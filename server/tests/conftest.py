@@ -127,7 +127,7 @@ def run_jobs(client, resources):
 
 
 @pytest.fixture
-def live_server(settings, mail_sender):
+def live_server_url(settings, mail_sender):
     """Serve the database and storage of `client` over HTTP, so agent_client can arrange data."""
-    with start_live_server(settings, mail_sender) as server:
-        yield server
+    with start_live_server(settings, mail_sender) as url:
+        yield url

@@ -4,6 +4,7 @@ import pytest
 
 from dev.catalogs import TRANSLATED_LOCALES, extract_messages
 from doorfolio.i18n import read_catalog, translate, translate_plural, use_locale
+from doorfolio.models import Language
 from tests.support.accounts import EMAIL, build_sign_up_body, sign_up_agent
 
 
@@ -43,7 +44,7 @@ def test_translations_keep_their_placeholders(locale):
 
 @pytest.mark.parametrize(("count", "expected"), [(0, "Quartos"), (1, "Quarto"), (2, "Quartos")])
 def test_count_selects_the_plural_form(count, expected):
-    with use_locale("pt-BR"):
+    with use_locale(Language.PORTUGUESE):
         assert translate_plural("Bedroom", "Bedrooms", count) == expected
 
 

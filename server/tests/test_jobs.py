@@ -6,7 +6,7 @@ from sqlalchemy import text
 
 from doorfolio import jobs
 from doorfolio.jobs import JobResult
-from tests.support.live_server import wait_until
+from tests.support.concurrency import wait_until
 
 
 @pytest.fixture

@@ -14,7 +14,8 @@ from pydantic import AnyUrl
 
 from doorfolio.mail import Mail, MailDeliveryError, SmtpMailSender
 from tests.support.accounts import sign_up_agent
-from tests.support.live_server import find_free_port, wait_until
+from tests.support.concurrency import wait_until
+from tests.support.live_server import find_free_port
 from tests.support.plans import post_upgrade_request
 
 MAIL = Mail(recipient="ana@example.com", subject="Código de recuperação", body="Olá, João")

@@ -7,7 +7,7 @@ from hypothesis import strategies
 from schemathesis import GenerationMode, checks
 
 from doorfolio.main import create_api
-from tests.support.live_server import TIMEOUT_SECONDS
+from tests.support.concurrency import TIMEOUT_SECONDS
 from tests.support.records import create_record_of_each_type
 from tests.support.route_table import list_routes, select_path_parameters
 
@@ -31,7 +31,7 @@ def schema():
 
 
 @pytest.mark.parametrize("route", list(list_routes()), ids=str)
-def test_responses_conform_to_the_schema(route, schema, live_server, agent_client, database):
+def test_responses_conform_to_the_schema(route, schema, live_server_url, agent_client, database):
     record_ids = create_record_of_each_type(agent_client, database)
     operation = schema[route.path][route.method]
 
@@ -41,7 +41,7 @@ def test_responses_conform_to_the_schema(route, schema, live_server, agent_clien
         # A generated id would only ever get a 404.
         case.path_parameters.update(select_path_parameters(route.path, record_ids))
         case.call_and_validate(
-            base_url=live_server.url,
+            base_url=live_server_url,
             headers=agent_client.auth_headers,
             checks=RESPONSE_CHECKS,
             timeout=TIMEOUT_SECONDS,

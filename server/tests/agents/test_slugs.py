@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.accounts import SLUG
-from tests.support.live_server import run_concurrently
+from tests.support.concurrency import run_concurrently
 from tests.support.records import create_draft_property, get_invalid_fields, patch_record
 
 

@@ -19,9 +19,9 @@ def allow_one_request(monkeypatch, limit_name):
     monkeypatch.setattr(limits, limit_name, rate_limit)
 
 
-def check_slug_through_proxy(live_server, client_address):
+def check_slug_through_proxy(live_server_url, client_address):
     headers = {"X-Forwarded-For": client_address}
-    return httpx2.get(f"{live_server.url}/slugs/new-slug", headers=headers, timeout=None)
+    return httpx2.get(f"{live_server_url}/slugs/new-slug", headers=headers, timeout=None)
 
 
 def test_failed_sign_ins_block_the_right_password(client, agent_client):
@@ -98,16 +98,16 @@ def test_one_address_is_limited_across_emails(client, monkeypatch, limit_name, p
     ],
 )
 def test_limit_counts_by_ipv4_address_or_ipv6_network(
-    live_server, monkeypatch, first_address, second_address, expected_status
+    live_server_url, monkeypatch, first_address, second_address, expected_status
 ):
     allow_one_request(monkeypatch, "SLUG_CHECK_BY_ADDRESS")
-    check_slug_through_proxy(live_server, first_address)
+    check_slug_through_proxy(live_server_url, first_address)
 
-    assert check_slug_through_proxy(live_server, second_address).status_code == expected_status
+    assert check_slug_through_proxy(live_server_url, second_address).status_code == expected_status
 
 
-def test_counters_hold_no_address_or_email(client, live_server, database):
-    check_slug_through_proxy(live_server, "203.0.113.1")
+def test_counters_hold_no_address_or_email(client, live_server_url, database):
+    check_slug_through_proxy(live_server_url, "203.0.113.1")
     post_sign_in(client)
 
     stored_text = str(database.create_snapshot())

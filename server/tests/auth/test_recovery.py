@@ -6,7 +6,7 @@ import pytest
 from doorfolio.mail import MailDeliveryError
 from doorfolio.rate_limits.limits import RECOVERY_BY_EMAIL, SIGN_IN_BY_EMAIL
 from tests.support.accounts import EMAIL, PASSWORD, post_sign_in
-from tests.support.live_server import run_concurrently
+from tests.support.concurrency import run_concurrently
 
 NEW_PASSWORD = "a new password"
 NEUTRAL_BODY = {"message": "If the account exists, a message was sent."}

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.accounts import EMAIL, SLUG, build_sign_up_body, sign_up_agent
-from tests.support.live_server import run_concurrently
+from tests.support.concurrency import run_concurrently
 from tests.support.records import get_invalid_fields
 
 

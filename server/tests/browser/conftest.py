@@ -1,4 +1,4 @@
-"""Chromium on a phone-sized screen, against live_server."""
+"""Chromium on a phone-sized screen, against live_server_url."""
 
 from contextlib import ExitStack
 
@@ -25,12 +25,12 @@ def browser():
 
 
 @pytest.fixture
-def create_page(browser, live_server):
+def create_page(browser, live_server_url):
     """Return a function that opens a tab with no cookies. Requests to WhatsApp are aborted."""
     with ExitStack() as stack:
 
         def open_tab(**options):
-            context = browser.new_context(base_url=live_server.url, **PHONE_OPTIONS | options)
+            context = browser.new_context(base_url=live_server_url, **PHONE_OPTIONS | options)
             stack.enter_context(context)
             context.set_default_timeout(TIMEOUT_MILLISECONDS)
             context.route("https://wa.me/**", lambda route: route.abort())
@@ -51,5 +51,5 @@ def property_(agent_client):
 
 
 @pytest.fixture
-def property_url(live_server, property_):
-    return f"{live_server.url}{PROFILE_PATH}/{property_['slug']}"
+def property_url(live_server_url, property_):
+    return f"{live_server_url}{PROFILE_PATH}/{property_['slug']}"

@@ -2,7 +2,8 @@ from playwright.sync_api import expect
 from sqlalchemy import select
 
 from doorfolio.models import StatEvent
-from tests.support.pages import PROFILE_PATH, fetch_totals
+from tests.support.pages import PROFILE_PATH
+from tests.support.stats import fetch_totals
 
 RECORD_FETCHES_SCRIPT = "window.fetchedUrls = []; window.fetch = (url) => fetchedUrls.push(url);"
 

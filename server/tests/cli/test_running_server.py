@@ -9,8 +9,8 @@ from uuid import uuid4
 import httpx2
 
 from tests.support.accounts import build_sign_up_body
+from tests.support.concurrency import wait_until
 from tests.support.database import add_url_parameters
-from tests.support.live_server import wait_until
 from tests.support.plans import expire_premium
 from tests.support.records import LEAD_FIELDS
 from tests.support.server_process import start_server_process

@@ -1,7 +1,7 @@
 import pytest
 
 from doorfolio.errors import InvalidInputError
-from tests.support.live_server import run_concurrently
+from tests.support.concurrency import run_concurrently
 from tests.support.records import (
     create_active_property,
     create_draft_property,

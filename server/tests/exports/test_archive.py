@@ -9,10 +9,7 @@ from doorfolio.sync.pagination import MAX_PAGE_SIZE
 from tests.support.database import record_queries
 from tests.support.exports import download_export, read_json, read_sheet_rows
 from tests.support.photos import upload_agent_photo
-from tests.support.records import (
-    create_draft_property,
-    create_record_of_each_type,
-)
+from tests.support.records import create_draft_property, create_record_of_each_type
 
 TABLE_NAMES = ["properties", "leads", "visits", "enquiries", "shortlists"]
 

@@ -1,7 +1,7 @@
 import pytest
 
+from tests.support.concurrency import run_concurrently
 from tests.support.lead_import import import_leads, list_leads, post_lead_file
-from tests.support.live_server import run_concurrently
 from tests.support.sync import get_latest_cursor, pull_page
 
 TWO_LEADS_CSV = "Name,Phone,E-mail\nAna,31988887777,ana@example.com\nBia,31977776666,\n"

@@ -7,7 +7,7 @@ from PIL import ExifTags, Image
 from doorfolio.media.keys import list_file_keys
 from doorfolio.photos.decoding import decode_photo
 from tests.support.accounts import sign_up_agent
-from tests.support.live_server import run_concurrently
+from tests.support.concurrency import run_concurrently
 from tests.support.photos import create_jpeg, list_stored_files, post_photo, upload_photo
 from tests.support.records import create_draft_property, create_lead, get_invalid_fields
 from tests.support.sync import get_latest_cursor, pull_page

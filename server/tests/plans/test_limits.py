@@ -2,7 +2,7 @@ from collections import Counter
 
 import pytest
 
-from tests.support.live_server import run_concurrently
+from tests.support.concurrency import run_concurrently
 from tests.support.photos import post_photo
 from tests.support.plans import expire_premium, grant_premium, set_free_limits
 from tests.support.records import create_draft_property, delete_record

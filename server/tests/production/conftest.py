@@ -7,7 +7,7 @@ import pytest
 
 from benchmarks.production_server import start_production_server
 from tests.support.accounts import sign_up_agent
-from tests.support.live_server import TIMEOUT_SECONDS
+from tests.support.concurrency import TIMEOUT_SECONDS
 
 
 @pytest.fixture(scope="module")

@@ -2,7 +2,7 @@ from contextlib import ExitStack, closing
 from http.client import HTTPConnection
 from urllib.parse import urlsplit
 
-from tests.support.live_server import TIMEOUT_SECONDS
+from tests.support.concurrency import TIMEOUT_SECONDS
 from tests.support.records import create_lead
 
 CONNECTION_COUNT = 200

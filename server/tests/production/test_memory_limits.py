@@ -7,8 +7,8 @@ from PIL import Image
 
 from benchmarks.memory import sample_memory
 from benchmarks.sample_files import build_largest_png
+from tests.support.concurrency import run_concurrently
 from tests.support.database import connect_database
-from tests.support.live_server import run_concurrently
 from tests.support.photos import encode_image
 from tests.support.records import LEAD_FIELDS, build_visit_body
 

@@ -2,7 +2,8 @@ import pytest
 
 from doorfolio.rate_limits.limits import ENQUIRY_BY_ADDRESS
 from tests.support.accounts import EMAIL
-from tests.support.pages import PROFILE_PATH, exhaust_rate_limit, fetch_page, get_texts, parse_page
+from tests.support.pages import PROFILE_PATH, fetch_page, get_texts, parse_page
+from tests.support.rate_limits import exhaust_rate_limit
 from tests.support.records import create_active_property, create_inactive_property, patch_record
 
 VALID_FORM = {

@@ -2,24 +2,29 @@ from io import BytesIO
 
 from PIL import Image
 
-from tests.support.pages import (
-    PROFILE_PATH,
-    fetch_page,
-    fetch_totals,
-    get_open_graph_value,
-    get_structured_data,
-)
+from tests.support.pages import PROFILE_PATH, fetch_page, get_open_graph_value, get_structured_data
 from tests.support.records import create_active_property
+from tests.support.stats import fetch_totals
+
+WHATSAPP_USER_AGENT = "WhatsApp/2.22.20.72 A"
 
 
-def test_whatsapp_fetch_gets_the_preview_tags_and_counts_no_view(client, agent_client):
+def test_whatsapp_fetch_gets_the_preview_tags(client, agent_client):
     property_ = create_active_property(agent_client, title="Loft")
-    client.headers["User-Agent"] = "WhatsApp/2.22.20.72 A"
+    client.headers["User-Agent"] = WHATSAPP_USER_AGENT
 
     page = fetch_page(client, property_["publicUrl"])
 
     assert get_open_graph_value(page, "title") == "Loft"
     assert get_open_graph_value(page, "url") == property_["publicUrl"]
+
+
+def test_whatsapp_fetch_counts_no_view(client, agent_client):
+    property_ = create_active_property(agent_client)
+    client.headers["User-Agent"] = WHATSAPP_USER_AGENT
+
+    fetch_page(client, property_["publicUrl"])
+
     assert fetch_totals(agent_client, property_)["views"] == 0
 
 

@@ -1,13 +1,8 @@
 import pytest
 
 from doorfolio.rate_limits.limits import SHORTLIST_ANSWER_BY_ADDRESS
-from tests.support.pages import (
-    exhaust_rate_limit,
-    fetch_page,
-    get_card_titles,
-    get_texts,
-    parse_page,
-)
+from tests.support.pages import fetch_page, get_card_titles, get_texts, parse_page
+from tests.support.rate_limits import exhaust_rate_limit
 from tests.support.records import (
     create_active_property,
     create_lead,

@@ -6,21 +6,17 @@ from sqlalchemy import select, update
 
 from doorfolio.models import StatEvent, ViewDeduplication
 from doorfolio.rate_limits.limits import STAT_EVENT_BY_ADDRESS
+from tests.support.concurrency import run_concurrently
 from tests.support.database import record_queries
-from tests.support.live_server import run_concurrently
-from tests.support.pages import exhaust_rate_limit, fetch_stats, fetch_totals, post_event
+from tests.support.rate_limits import exhaust_rate_limit
 from tests.support.records import (
     create_active_property,
     create_draft_property,
     create_inactive_property,
 )
+from tests.support.stats import fetch_stats, fetch_totals, post_event
 
 NO_COUNTS = {"views": 0, "clicks": 0, "shares": 0}
-
-
-@pytest.fixture
-def property_(agent_client):
-    return create_active_property(agent_client)
 
 
 def backdate_views(database, minutes):

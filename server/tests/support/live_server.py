@@ -1,25 +1,13 @@
-"""A real HTTP server on loopback, for browser and concurrency tests."""
+"""A real HTTP server on loopback, for clients that need a socket."""
 
 import socket
-import time
-from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
-from dataclasses import dataclass
-from threading import Barrier, Thread
+from threading import Thread
 
 import uvicorn
-from fastapi import FastAPI
 
 from doorfolio.main import create_app
-
-TIMEOUT_SECONDS = 120
-POLL_INTERVAL_SECONDS = 0.02
-
-
-@dataclass(frozen=True)
-class LiveServer:
-    url: str
-    app: FastAPI
+from tests.support.concurrency import TIMEOUT_SECONDS, wait_until
 
 
 @contextmanager
@@ -33,7 +21,7 @@ def start_live_server(settings, mail_sender):
         thread.start()
         try:
             wait_until(lambda: server.started)
-            yield LiveServer(url, app)
+            yield url
         finally:
             server.should_exit = True
             thread.join()
@@ -42,24 +30,3 @@ def start_live_server(settings, mail_sender):
 def find_free_port():
     with socket.create_server(("127.0.0.1", 0)) as listener:
         return listener.getsockname()[1]
-
-
-def wait_until(predicate):
-    """Poll predicate and return its first truthy result."""
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not (result := predicate()):
-        assert time.monotonic() < deadline, f"predicate stayed false for {TIMEOUT_SECONDS} s"
-        time.sleep(POLL_INTERVAL_SECONDS)
-    return result
-
-
-def run_concurrently(operation, count):
-    """Start operation(index) on count threads at the same moment, and return the results."""
-    barrier = Barrier(count)
-
-    def run_after_barrier(index):
-        barrier.wait()
-        return operation(index)
-
-    with ThreadPoolExecutor(count) as executor:
-        return list(executor.map(run_after_barrier, range(count)))

@@ -1,4 +1,4 @@
-"""Reads public pages, and posts the events that their script would post."""
+"""Fetches and reads public pages."""
 
 import json
 
@@ -48,27 +48,3 @@ def get_open_graph_value(page, name):
 
 def get_structured_data(page):
     return json.loads(page.find("script", type="application/ld+json").string)
-
-
-def post_event(client, property_, event_type="view", source="direct", **fields):
-    body = {"propertyId": property_["id"], "type": event_type, "source": source}
-    return client.post("/stats/events", json=body | fields)
-
-
-def fetch_stats(agent_client, property_):
-    response = agent_client.get(f"/properties/{property_['id']}/stats")
-    assert response.status_code == 200, response.text
-    return response.json()
-
-
-def fetch_totals(agent_client, property_):
-    return fetch_stats(agent_client, property_)["totals"]
-
-
-def exhaust_rate_limit(database, rate_limit):
-    """Raise every existing counter to rate_limit's maximum, in a window that outlasts the test."""
-    database.execute(
-        "UPDATE rate_limit_counters"
-        " SET request_count = :request_count, expires_at = now() + interval '1 hour'",
-        request_count=rate_limit.max_requests,
-    )

@@ -7,7 +7,8 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 
-from tests.support.live_server import find_free_port, wait_until
+from tests.support.concurrency import wait_until
+from tests.support.live_server import find_free_port
 
 # The interpreter is explicit, because `poetry -C` writes a relative shebang into the script.
 CLI_COMMAND = [sys.executable, Path(sys.executable).with_name("doorfolio")]

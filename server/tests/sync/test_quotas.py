@@ -1,7 +1,7 @@
 from collections import Counter
 from uuid import uuid4
 
-from tests.support.live_server import run_concurrently
+from tests.support.concurrency import run_concurrently
 from tests.support.records import (
     LEAD_FIELDS,
     build_visit_body,

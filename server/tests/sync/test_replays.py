@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.live_server import run_concurrently
+from tests.support.concurrency import run_concurrently
 from tests.support.photos import upload_photo
 from tests.support.records import (
     LEAD_FIELDS,
