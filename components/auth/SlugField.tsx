@@ -58,6 +58,7 @@ export function SlugField<Values extends FieldValues, Output>({
         control={control}
         name={name}
         label={t('slug.label')}
+        isRequired
         prefix="@"
         hint={hint}
         autoCapitalize="none"
@@ -80,7 +81,7 @@ function SlugStatusLine({ status }: { status: SlugCheckStatus }): ReactElement {
         variant="small"
         weight="semibold"
         color={color}
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         className="flex-1">
         {t(`slug.${status}`)}
       </AppText>

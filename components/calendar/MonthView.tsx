@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useFormatLocale } from '../../hooks/useFormatLocale';
-import { useIsFirstSyncPending, useRecords } from '../../hooks/useRecords';
+import { useRecords } from '../../hooks/useRecords';
 import { formatLocalDate } from '../../utils/dateFormat';
 import { parseLocalDay, type LocalDay } from '../../utils/localDays';
 import type { Visit } from '../../utils/records';
@@ -16,9 +16,8 @@ import {
 } from '../../utils/visits/calendarMonth';
 import { formatAgendaCounts } from '../../utils/visits/visitFormat';
 import { AppText } from '../common/AppText';
-import { LoadingSkeleton } from '../common/LoadingSkeleton';
-import { SkeletonBlock } from '../common/SkeletonBlock';
-import { SectionPlaceholder } from '../leads/SectionPlaceholder';
+import { FirstSyncPlaceholder } from '../common/FirstSyncPlaceholder';
+import { SectionPlaceholder } from '../common/SectionPlaceholder';
 import { AgendaList, type AgendaListRef } from './AgendaList';
 import { MonthGrid, type DaySelectionProps } from './MonthGrid';
 
@@ -97,21 +96,15 @@ function DayHeading({ day, agenda }: { day: LocalDay; agenda: DayAgenda }): Reac
 
 function EmptyDay({ isPast }: { isPast: boolean }): ReactElement {
   const { t } = useTranslation('calendar');
-  const isFirstSyncPending = useIsFirstSyncPending();
 
-  if (isFirstSyncPending) {
-    return (
-      <LoadingSkeleton className="px-6">
-        <SkeletonBlock className="h-32 rounded-2xl" />
-      </LoadingSkeleton>
-    );
-  }
   return (
-    <View className="px-6">
-      <SectionPlaceholder
-        icon="calendar-clear-outline"
-        message={t(isPast ? 'emptyPastDay' : 'emptyDay')}
-      />
-    </View>
+    <FirstSyncPlaceholder skeletonClassName="h-32 rounded-2xl">
+      <View className="px-6">
+        <SectionPlaceholder
+          icon="calendar-clear-outline"
+          message={t(isPast ? 'emptyPastDay' : 'emptyDay')}
+        />
+      </View>
+    </FirstSyncPlaceholder>
   );
 }

@@ -21,8 +21,11 @@ export function LeadHeader({ lead }: { lead: Lead }): ReactElement {
         <AppText variant="metric" role="heading">
           {lead.name}
         </AppText>
-        <AppText variant="small" color="muted">
-          {`${t(`common:interest.${lead.interest}`)} · ${t('details.addedOn', { date })}`}
+        <AppText variant="small" weight="semibold">
+          {t(`common:interest.${lead.interest}`)}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {t('details.addedOn', { date })}
         </AppText>
       </View>
       <PendingMark recordId={lead.id} />

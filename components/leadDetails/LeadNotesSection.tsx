@@ -7,7 +7,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { RoundIconButton } from '../common/RoundIconButton';
 import { Section } from '../common/Section';
-import { SectionPlaceholder } from '../leads/SectionPlaceholder';
+import { SectionPlaceholder } from '../common/SectionPlaceholder';
 
 export function LeadNotesSection({ lead }: { lead: Lead }): ReactElement {
   const { t } = useTranslation('leads');

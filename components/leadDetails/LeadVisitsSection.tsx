@@ -6,7 +6,7 @@ import type { Lead } from '../../utils/records';
 import { sortVisitsByStart } from '../../utils/visits/visitSchedule';
 import { ExpandableList } from '../common/ExpandableList';
 import { Section } from '../common/Section';
-import { SectionPlaceholder } from '../leads/SectionPlaceholder';
+import { SectionPlaceholder } from '../common/SectionPlaceholder';
 import { VisitListCard } from '../visits/VisitListCard';
 
 export function LeadVisitsSection({ lead }: { lead: Lead }): ReactElement {

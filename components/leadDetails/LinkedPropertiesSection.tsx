@@ -8,9 +8,9 @@ import type { Lead, Property } from '../../utils/records';
 import { MultiPickerSheet } from '../common/MultiPickerSheet';
 import { RoundIconButton } from '../common/RoundIconButton';
 import { Section } from '../common/Section';
-import { SectionPlaceholder } from '../leads/SectionPlaceholder';
-import { usePropertyPickerSource } from '../leads/usePropertyPickerSource';
+import { SectionPlaceholder } from '../common/SectionPlaceholder';
 import { CompactPropertyCard } from '../properties/CompactPropertyCard';
+import { usePropertyPickerSource } from '../properties/usePropertyPickerSource';
 import { CardCarousel } from './CardCarousel';
 
 export function LinkedPropertiesSection({ lead }: { lead: Lead }): ReactElement {

@@ -28,7 +28,7 @@ export function BudgetField({ control, name, autoFocus }: BudgetFieldProps): Rea
       label={t(`fields.${name}`)}
       placeholder={t('form.noBudget')}
       hint={budget ? formatBudget(name, budget) : undefined}
-      suffix={currency}
+      prefix={currency}
       inputMode="decimal"
       autoFocus={autoFocus}
     />

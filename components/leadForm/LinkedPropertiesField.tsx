@@ -6,7 +6,7 @@ import { usePropertiesByIds } from '../../hooks/useRecords';
 import type { LeadFormValues } from '../../utils/leads/leadFormSchema';
 import { MultiPickerSheet } from '../common/MultiPickerSheet';
 import { SelectField } from '../common/SelectField';
-import { usePropertyPickerSource } from '../leads/usePropertyPickerSource';
+import { usePropertyPickerSource } from '../properties/usePropertyPickerSource';
 
 export function LinkedPropertiesField({
   control,

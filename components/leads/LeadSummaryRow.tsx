@@ -27,7 +27,7 @@ export function LeadSummaryRow({ lead }: { lead: Lead }): ReactElement {
         </View>
         <View className="flex-row items-center gap-2">
           <AppText variant="small" color="muted" numberOfLines={1} className="flex-1">
-            {`${t(`interest.${lead.interest}`)} · ${contact}`}
+            {`${contact} · ${t(`interest.${lead.interest}`)}`}
           </AppText>
           <PendingMark recordId={lead.id} />
         </View>

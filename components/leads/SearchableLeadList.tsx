@@ -3,17 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLeadList, type LeadStatusFilter } from '../../hooks/leads/useLeadList';
+import { LEAD_STATUSES } from '../../utils/leads/leadFormSchema';
 import type { Lead } from '../../utils/records';
 import { EmptyStateView } from '../common/EmptyStateView';
 import { FLOATING_BUTTON_CLEARANCE } from '../common/FloatingButton';
+import { GroupedList } from '../common/GroupedList';
 import { SearchBar } from '../common/SearchBar';
+import { StatusFilterChips } from '../common/StatusFilterChips';
 import { SyncRefreshControl } from '../common/SyncRefreshControl';
-import { GroupedList } from './GroupedList';
 import { LeadListCard } from './LeadListCard';
-import { LeadStatusChips } from './LeadStatusChips';
 
-export function SearchableLeadList(): ReactElement {
-  const { t } = useTranslation('leads');
+const STATUS_FILTERS: LeadStatusFilter[] = ['all', ...LEAD_STATUSES];
+
+interface SearchableLeadListProps {
+  /** Must remount the list, which clears its query and its status filter. */
+  onReset: () => void;
+}
+
+export function SearchableLeadList({ onReset }: SearchableLeadListProps): ReactElement {
+  const { t } = useTranslation(['leads', 'common']);
   const [query, setQuery] = useState('');
   const [statusFilter, setStatusFilter] = useState<LeadStatusFilter>('all');
   const { groups, statusCounts, unreadCountsByLeadId, today } = useLeadList(query, statusFilter);
@@ -29,7 +37,13 @@ export function SearchableLeadList(): ReactElement {
   return (
     <View className="flex-1 gap-3">
       <SearchBar placeholder={t('list.searchPlaceholder')} onSearch={setQuery} className="mx-6" />
-      <LeadStatusChips value={statusFilter} counts={statusCounts} onChange={setStatusFilter} />
+      <StatusFilterChips
+        filters={STATUS_FILTERS}
+        getLabel={(filter) => t(filter === 'all' ? 'list.all' : `common:leadStatus.${filter}`)}
+        getCount={(filter) => statusCounts[filter] ?? 0}
+        value={statusFilter}
+        onChange={setStatusFilter}
+      />
       <GroupedList
         // A new key starts each result set at its first row.
         key={`${statusFilter} ${query}`}
@@ -43,6 +57,7 @@ export function SearchableLeadList(): ReactElement {
             icon="search-outline"
             title={t('list.noResultsTitle')}
             message={t('list.noResultsMessage')}
+            action={{ label: t('common:actions.showAll'), onPress: onReset }}
           />
         }
       />

@@ -23,16 +23,18 @@ interface ColorFieldProps {
 export function ColorField({ control, name, swatches }: ColorFieldProps): ReactElement {
   const { t } = useTranslation('profile');
   const { field, fieldState } = useController({ control, name });
-  const selectedColor = normalizeHexColor(field.value);
+  const { ref, value, onChange } = field;
+  const selectedColor = normalizeHexColor(value);
   const label = t(`style.${name}`);
 
   const hexInput = (
     <View className="w-32">
       <InputBox hasError={fieldState.invalid}>
         <BaseTextInput
+          ref={ref}
           aria-label={label}
-          value={field.value}
-          onChangeText={field.onChange}
+          value={value}
+          onChangeText={onChange}
           placeholder="#RRGGBB"
           maxFontSizeMultiplier={1.2}
           autoCapitalize="characters"
@@ -52,7 +54,7 @@ export function ColorField({ control, name, swatches }: ColorFieldProps): ReactE
             key={swatch.name}
             swatch={swatch}
             isSelected={swatch.color === selectedColor}
-            onPress={() => field.onChange(swatch.color)}
+            onPress={() => onChange(swatch.color)}
           />
         ))}
       </View>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SHADOWS } from '../../constants/theme';
 import { useMediaUrl } from '../../hooks/usePublicUrls';
 import { useAgent, useRecords } from '../../hooks/useRecords';
 import { buildMiniSitePalette, type MiniSitePalette } from '../../utils/account/miniSiteTheme';
@@ -24,10 +25,14 @@ export function MiniSitePreview({ theme }: { theme: Agent['theme'] }): ReactElem
       accessible
       role="img"
       aria-label={t('style.preview.label')}
-      style={{ backgroundColor: palette.background }}
-      className="overflow-hidden rounded-3xl border border-border">
-      <PreviewHeader palette={palette} />
-      <PreviewProperty palette={palette} />
+      style={SHADOWS.raised}
+      className="rounded-3xl bg-card p-1">
+      <View
+        style={{ backgroundColor: palette.background }}
+        className="overflow-hidden rounded-[20px]">
+        <PreviewHeader palette={palette} />
+        <PreviewProperty palette={palette} />
+      </View>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { formatLocation } from '../../utils/properties/addressFormat';
 import type { Property } from '../../utils/records';
 import { AppText } from '../common/AppText';
-import { LocationLine } from './LocationLine';
+import { IconText } from '../common/IconText';
 import { PropertyImage } from './PropertyImage';
 import { PropertyPrices } from './PropertyPrices';
 import { PropertyStatusPill } from './PropertyStatusPill';
@@ -31,7 +31,11 @@ export function CompactPropertyCard({
         <AppText variant="small" weight="bold" numberOfLines={2}>
           {property.title}
         </AppText>
-        <LocationLine text={formatLocation(property.address)} numberOfLines={1} />
+        <IconText
+          icon="location-outline"
+          text={formatLocation(property.address)}
+          numberOfLines={1}
+        />
         <PropertyPrices property={property} size="small" />
         {property.status !== 'active' && <PropertyStatusPill status={property.status} />}
         {children}

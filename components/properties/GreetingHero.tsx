@@ -22,12 +22,14 @@ export function GreetingHero({ activeCount, onSearch }: GreetingHeroProps): Reac
       <AppText variant="label" color="onBrand">
         {activeCount > 0 ? t('home.activeCount', { count: activeCount }) : t('home.welcome')}
       </AppText>
-      <SearchBar
-        variant="raised"
-        placeholder={t('home.search')}
-        onSearch={onSearch}
-        className="mt-5"
-      />
+      {activeCount > 0 && (
+        <SearchBar
+          variant="raised"
+          placeholder={t('home.search')}
+          onSearch={onSearch}
+          className="mt-5"
+        />
+      )}
     </Hero>
   );
 }

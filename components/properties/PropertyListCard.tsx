@@ -8,10 +8,10 @@ import { usePropertyAccessibilityLabel } from '../../hooks/properties/usePropert
 import { formatLocation } from '../../utils/properties/addressFormat';
 import type { Property } from '../../utils/records';
 import { AppText } from '../common/AppText';
+import { IconText } from '../common/IconText';
 import { RoundIconButton } from '../common/RoundIconButton';
 import { PendingMark } from '../sync/PendingMark';
 import { FeatureTags } from './FeatureTags';
-import { LocationLine } from './LocationLine';
 import { PropertyImage } from './PropertyImage';
 import { PropertyPrices } from './PropertyPrices';
 import { TransactionBadge } from './TransactionBadge';
@@ -47,7 +47,11 @@ export const PropertyListCard = memo(function PropertyListCard({
               </AppText>
               <PendingMark recordId={property.id} />
             </View>
-            <LocationLine text={formatLocation(property.address)} numberOfLines={1} />
+            <IconText
+              icon="location-outline"
+              text={formatLocation(property.address)}
+              numberOfLines={1}
+            />
           </View>
           <PropertyPrices property={property} size="large" />
           <FeatureTags property={property} />

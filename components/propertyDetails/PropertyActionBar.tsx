@@ -43,6 +43,7 @@ export function PropertyActionBar({ property }: { property: Property }): ReactEl
       />
       <ActionButton
         label={t('common:actions.share')}
+        variant={property.status === 'active' ? 'primary' : 'secondary'}
         onPress={shareAndRefreshStats}
         className="grow"
       />

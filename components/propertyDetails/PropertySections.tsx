@@ -6,27 +6,22 @@ import { View } from 'react-native';
 import type { Property } from '../../utils/records';
 import { AppText } from '../common/AppText';
 import { DeleteRecordButton } from '../common/DeleteRecordButton';
-import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
-import { MatchingLeadsSection } from '../leads/MatchingLeadsSection';
 import { PhotoUploadNotice } from '../photos/PhotoUploadNotice';
 import { DocumentsSection } from './DocumentsSection';
+import { MatchingLeadsSection } from './MatchingLeadsSection';
 import { PropertySummary } from './PropertySummary';
 import { PublicPageSection } from './PublicPageSection';
 import { StatsSection } from './StatsSection';
+import { UnpublishedNotice } from './UnpublishedNotice';
 
 export function PropertySections({ property }: { property: Property }): ReactElement {
   const { t } = useTranslation('portfolio');
   const navigation = useNavigation();
-  const isDraft = property.status === 'draft';
-  const finishDraftAction = {
-    label: t('details.finishDraft'),
-    onPress: () => navigation.navigate('PropertyForm', { propertyId: property.id }),
-  };
 
   return (
     <View className="gap-6 p-6">
-      {isDraft && <Notice message={t('details.draftNotice')} action={finishDraftAction} />}
+      <UnpublishedNotice property={property} />
       <PhotoUploadNotice propertyId={property.id} />
       <PropertySummary property={property} />
       {property.description !== '' && (
@@ -34,7 +29,7 @@ export function PropertySections({ property }: { property: Property }): ReactEle
           <AppText selectable>{property.description}</AppText>
         </Section>
       )}
-      {!isDraft && (
+      {property.status !== 'draft' && (
         <>
           <StatsSection propertyId={property.id} />
           <MatchingLeadsSection property={property} />

@@ -6,8 +6,8 @@ import { useAgent } from '../../hooks/useRecords';
 import { formatFullAddress } from '../../utils/properties/addressFormat';
 import type { Property } from '../../utils/records';
 import { AppText } from '../common/AppText';
+import { IconText } from '../common/IconText';
 import { StatusPill } from '../common/StatusPill';
-import { LocationLine } from '../properties/LocationLine';
 import { PropertyPrices } from '../properties/PropertyPrices';
 import { PropertyStatusPill } from '../properties/PropertyStatusPill';
 import { PendingMark } from '../sync/PendingMark';
@@ -27,7 +27,7 @@ export function PropertySummary({ property }: { property: Property }): ReactElem
         <AppText variant="metric" role="heading">
           {property.title}
         </AppText>
-        <LocationLine text={formatFullAddress(property.address, countryCode)} />
+        <IconText icon="location-outline" text={formatFullAddress(property.address, countryCode)} />
       </View>
       <View className="rounded-2xl bg-primary-tint px-5 py-4">
         {property.transaction && (

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -41,6 +41,9 @@ export function FiltersForm({
       maxPrice: formatPriceInput(initialFilters.maxPrice, locale),
     },
   });
+  const { field: transaction } = useController({ control, name: 'transaction' });
+  const { field: propertyType } = useController({ control, name: 'propertyType' });
+  const { field: minBedrooms } = useController({ control, name: 'minBedrooms' });
   const { data: validFilters } = propertyFilterSchema.safeParse(useWatch({ control }));
   const submitLabel = validFilters
     ? t('filters.showResults', { count: filterProperties(properties, validFilters).length })
@@ -48,44 +51,26 @@ export function FiltersForm({
 
   return (
     <>
-      <Controller
-        control={control}
-        name="transaction"
-        render={({ field }) => (
-          <OptionalChoiceField
-            label={t('filters.transaction')}
-            choices={['sale', 'rent'] as const}
-            getLabel={(transaction) => t(`common:transaction.${transaction}`)}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+      <OptionalChoiceField
+        label={t('filters.transaction')}
+        choices={['sale', 'rent'] as const}
+        getLabel={(value) => t(`common:transaction.${value}`)}
+        value={transaction.value}
+        onChange={transaction.onChange}
       />
-      <Controller
-        control={control}
-        name="propertyType"
-        render={({ field }) => (
-          <OptionalChoiceField
-            label={t('filters.propertyType')}
-            choices={PROPERTY_TYPES}
-            getLabel={(propertyType) => t(`common:propertyType.${propertyType}`)}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+      <OptionalChoiceField
+        label={t('filters.propertyType')}
+        choices={PROPERTY_TYPES}
+        getLabel={(value) => t(`common:propertyType.${value}`)}
+        value={propertyType.value}
+        onChange={propertyType.onChange}
       />
-      <Controller
-        control={control}
-        name="minBedrooms"
-        render={({ field }) => (
-          <OptionalChoiceField
-            label={t('features.bedrooms')}
-            choices={BEDROOM_COUNTS}
-            getLabel={(count) => `${count}+`}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+      <OptionalChoiceField
+        label={t('features.bedrooms')}
+        choices={BEDROOM_COUNTS}
+        getLabel={(count) => `${count}+`}
+        value={minBedrooms.value}
+        onChange={minBedrooms.onChange}
       />
       <View className="flex-row gap-3">
         {(['minPrice', 'maxPrice'] as const).map((name) => (

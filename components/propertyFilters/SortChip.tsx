@@ -1,11 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { SORT_ORDERS, type SortOrder } from '../../utils/properties/propertyFilters';
 import { FilterChip } from '../common/FilterChip';
-import { OptionRow } from '../common/OptionRow';
-import { Sheet } from '../common/Sheet';
+import { OptionSheet } from '../common/OptionSheet';
 
 interface SortChipProps {
   sortOrder: SortOrder;
@@ -17,11 +15,6 @@ export function SortChip({ sortOrder, onChange }: SortChipProps): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const label = t(`sort.${sortOrder}`);
 
-  function selectSortOrder(selectedOrder: SortOrder): void {
-    setIsSheetVisible(false);
-    onChange(selectedOrder);
-  }
-
   return (
     <>
       <FilterChip
@@ -31,21 +24,15 @@ export function SortChip({ sortOrder, onChange }: SortChipProps): ReactElement {
         isSelected={false}
         onPress={() => setIsSheetVisible(true)}
       />
-      <Sheet
+      <OptionSheet
         title={t('sort.title')}
         isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}>
-        <View role="radiogroup">
-          {SORT_ORDERS.map((option) => (
-            <OptionRow
-              key={option}
-              label={t(`sort.${option}`)}
-              isSelected={option === sortOrder}
-              onPress={() => selectSortOrder(option)}
-            />
-          ))}
-        </View>
-      </Sheet>
+        onClose={() => setIsSheetVisible(false)}
+        values={SORT_ORDERS}
+        getLabel={(value) => t(`sort.${value}`)}
+        selectedValue={sortOrder}
+        onSelect={onChange}
+      />
     </>
   );
 }

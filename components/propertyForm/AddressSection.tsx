@@ -34,19 +34,23 @@ export function AddressSection({ control }: PropertySectionProps): ReactElement 
         />
       </View>
       <AddressField control={control} part="neighbourhood" textContentType="sublocality" />
-      <AddressField
-        control={control}
-        part="city"
-        isRequired
-        textContentType="addressCity"
-        autoComplete="postal-address-locality"
-      />
-      <AddressField
-        control={control}
-        part="state"
-        textContentType="addressState"
-        autoComplete="postal-address-region"
-      />
+      <View className="flex-row flex-wrap gap-4">
+        <AddressField
+          control={control}
+          part="city"
+          isRequired
+          textContentType="addressCity"
+          autoComplete="postal-address-locality"
+          className="grow basis-44"
+        />
+        <AddressField
+          control={control}
+          part="state"
+          textContentType="addressState"
+          autoComplete="postal-address-region"
+          className="grow basis-32"
+        />
+      </View>
       <SwitchRow
         label={t('fields.showFullAddress')}
         description={

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -14,6 +14,7 @@ import type { PropertySectionProps } from './sectionProps';
 
 export function ListingSection({ control }: PropertySectionProps): ReactElement {
   const { t } = useTranslation(['propertyForm', 'common']);
+  const { field: propertyType } = useController({ control, name: 'propertyType' });
   const typeOptions = PROPERTY_TYPES.map((value) => ({
     value,
     label: t(`common:propertyType.${value}`),
@@ -29,17 +30,11 @@ export function ListingSection({ control }: PropertySectionProps): ReactElement 
         isRequired
         characterLimit={MAX_TITLE_LENGTH}
       />
-      <Controller
-        control={control}
-        name="propertyType"
-        render={({ field }) => (
-          <ChipSelectField
-            label={t('fields.propertyType')}
-            options={typeOptions}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+      <ChipSelectField
+        label={t('fields.propertyType')}
+        options={typeOptions}
+        value={propertyType.value}
+        onChange={propertyType.onChange}
       />
       <FormTextField
         control={control}

@@ -57,7 +57,7 @@ export function PhotosSection({
         variant="small"
         color={errorMessage ? 'error' : 'muted'}
         role={errorMessage ? 'alert' : undefined}
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         className="-mt-2">
         {errorMessage ?? hint}
       </AppText>

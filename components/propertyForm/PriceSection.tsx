@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Controller, useController, useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatLocale } from '../../hooks/useFormatLocale';
@@ -15,6 +15,7 @@ import type { PropertySectionProps } from './sectionProps';
 export function PriceSection({ control }: PropertySectionProps): ReactElement {
   const { t } = useTranslation(['propertyForm', 'common']);
   const { field: transaction, fieldState } = useController({ control, name: 'transaction' });
+  const { field: currency } = useController({ control, name: 'currency' });
 
   return (
     <Section title={t('sections.price')}>
@@ -28,16 +29,10 @@ export function PriceSection({ control }: PropertySectionProps): ReactElement {
       />
       {transaction.value !== 'rent' && <PriceField control={control} name="salePrice" />}
       {transaction.value !== 'sale' && <PriceField control={control} name="rentPrice" />}
-      <Controller
-        control={control}
-        name="currency"
-        render={({ field }) => (
-          <CurrencyField
-            label={t('fields.currency')}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+      <CurrencyField
+        label={t('fields.currency')}
+        value={currency.value}
+        onChange={currency.onChange}
       />
     </Section>
   );

@@ -8,10 +8,10 @@ import type { ListGroup } from '../../utils/groupedList';
 import type { Property } from '../../utils/records';
 import { AppText } from '../common/AppText';
 import { EmptyStateView } from '../common/EmptyStateView';
+import { GroupedList } from '../common/GroupedList';
 import { OptionRow } from '../common/OptionRow';
 import { SearchBar } from '../common/SearchBar';
-import { GroupedList } from '../leads/GroupedList';
-import { usePropertyPickerSource } from '../leads/usePropertyPickerSource';
+import { usePropertyPickerSource } from '../properties/usePropertyPickerSource';
 
 interface ShortlistPropertyListProps {
   matchingProperties: Property[];

@@ -1,12 +1,10 @@
 import truncate from 'lodash/truncate';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { LeadImportColumn, LeadImportField } from '../../services/api/generated';
-import { OptionRow } from '../common/OptionRow';
+import { OptionSheet } from '../common/OptionSheet';
 import { SelectField } from '../common/SelectField';
-import { Sheet } from '../common/Sheet';
 
 const MAX_SAMPLE_LENGTH = 40;
 const FIELDS: LeadImportField[] = [
@@ -38,11 +36,6 @@ export function ColumnFieldPicker({
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const sampleValue = truncate(column.sampleValue, { length: MAX_SAMPLE_LENGTH });
 
-  function selectField(field: LeadImportField): void {
-    setIsSheetVisible(false);
-    onChange(field);
-  }
-
   return (
     <>
       <SelectField
@@ -51,18 +44,15 @@ export function ColumnFieldPicker({
         valueText={t(`import.fields.${column.field}`)}
         onPress={() => setIsSheetVisible(true)}
       />
-      <Sheet title={label} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)}>
-        <View role="radiogroup">
-          {FIELDS.map((field) => (
-            <OptionRow
-              key={field}
-              label={t(`import.fields.${field}`)}
-              isSelected={field === column.field}
-              onPress={() => selectField(field)}
-            />
-          ))}
-        </View>
-      </Sheet>
+      <OptionSheet
+        title={label}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        values={FIELDS}
+        getLabel={(field) => t(`import.fields.${field}`)}
+        selectedValue={column.field}
+        onSelect={onChange}
+      />
     </>
   );
 }

@@ -22,12 +22,14 @@ export function VisitDurationField({ control, startAt }: VisitDurationFieldProps
   const { t } = useTranslation('calendar');
   const locale = useFormatLocale();
   const { field, fieldState } = useController({ control, name: 'duration' });
-  const durationMin = parseDuration(field.value);
+  const { ref, value, onChange } = field;
+  const durationMin = parseDuration(value);
   const end = durationMin === null ? undefined : getVisitEnd({ startAt, durationMin });
 
   return (
     <View className="gap-2">
       <TextField
+        ref={ref}
         label={t('form.duration')}
         isRequired
         keyboardType="number-pad"
@@ -35,8 +37,8 @@ export function VisitDurationField({ control, startAt }: VisitDurationFieldProps
         suffix={t('form.minuteUnit')}
         hint={end && t('form.endsAt', { time: formatLocalDate(end, 'time', locale) })}
         error={fieldState.error?.message}
-        value={field.value}
-        onChangeText={field.onChange}
+        value={value}
+        onChangeText={onChange}
       />
       <View className="flex-row flex-wrap gap-2">
         {PRESET_DURATIONS_MIN.map((minutes) => (
@@ -45,7 +47,7 @@ export function VisitDurationField({ control, startAt }: VisitDurationFieldProps
             role="radio"
             label={`${minutes} ${t('form.minuteUnit')}`}
             isSelected={minutes === durationMin}
-            onPress={() => field.onChange(String(minutes))}
+            onPress={() => onChange(String(minutes))}
           />
         ))}
       </View>

@@ -19,7 +19,7 @@ export function VisitLeadField({ control }: { control: VisitFormControl }): Reac
   const { field } = useController({ control, name: 'leadId' });
   const selectedLead = useRecord('lead', field.value);
   const pickerSource = useLeadPickerSource();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
 
   return (
     <>
@@ -28,15 +28,15 @@ export function VisitLeadField({ control }: { control: VisitFormControl }): Reac
         placeholder={t('form.leadPlaceholder')}
         icon="person-outline"
         valueText={selectedLead?.name ?? null}
-        onPress={() => setIsPickerOpen(true)}
+        onPress={() => setIsPickerVisible(true)}
         onClear={() => field.onChange(null)}
       />
       <PickerSheet
         {...pickerSource}
         title={t('form.lead')}
         emptyMessage={t('form.noLeads')}
-        isVisible={isPickerOpen}
-        onClose={() => setIsPickerOpen(false)}
+        isVisible={isPickerVisible}
+        onClose={() => setIsPickerVisible(false)}
         selectedKey={field.value}
         onSelect={(lead) => field.onChange(lead.id)}
       />

@@ -7,7 +7,7 @@ import { useIsFirstSyncPending, useRecord } from '../../hooks/useRecords';
 import type { VisitFormControl } from '../../hooks/visits/useVisitForm';
 import { Notice } from '../common/Notice';
 import { PickerField } from '../common/PickerField';
-import { usePropertyPickerSource } from '../leads/usePropertyPickerSource';
+import { usePropertyPickerSource } from '../properties/usePropertyPickerSource';
 
 interface VisitPropertyFieldProps {
   control: VisitFormControl;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useToday } from '../../hooks/useCurrentTime';
 import type { VisitFormControl } from '../../hooks/visits/useVisitForm';
@@ -25,20 +26,24 @@ export function VisitTimeSection({ control, visitId }: VisitTimeSectionProps): R
 
   return (
     <Section title={t('form.timeSection')}>
-      <DateField
-        label={t('form.date')}
-        isRequired
-        value={startDay}
-        minimumDay={visitId ? undefined : today}
-        onChange={(day) => field.onChange(combineDayAndTime(day, start).toISOString())}
-      />
-      <TimeField
-        label={t('form.time')}
-        isRequired
-        value={start}
-        error={fieldState.error?.message}
-        onChange={(time) => field.onChange(combineDayAndTime(startDay, time).toISOString())}
-      />
+      <View className="flex-row flex-wrap gap-4">
+        <DateField
+          label={t('form.date')}
+          isRequired
+          value={startDay}
+          minimumDay={visitId ? undefined : today}
+          onChange={(day) => field.onChange(combineDayAndTime(day, start).toISOString())}
+          className="grow basis-44"
+        />
+        <TimeField
+          label={t('form.time')}
+          isRequired
+          value={start}
+          error={fieldState.error?.message}
+          onChange={(time) => field.onChange(combineDayAndTime(startDay, time).toISOString())}
+          className="grow basis-36"
+        />
+      </View>
       <VisitDurationField control={control} startAt={field.value} />
     </Section>
   );

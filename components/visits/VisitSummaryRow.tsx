@@ -6,7 +6,7 @@ import { useAgent, useRecord } from '../../hooks/useRecords';
 import { formatFullAddress } from '../../utils/properties/addressFormat';
 import type { Visit } from '../../utils/records';
 import { AppText } from '../common/AppText';
-import { Icon, type IconName } from '../common/Icon';
+import { IconText } from '../common/IconText';
 import { PropertyThumbnail } from '../properties/PropertyThumbnail';
 
 /** The property, lead and notes of `visit`. */
@@ -23,31 +23,18 @@ export function VisitSummaryRow({ visit }: { visit: Visit }): ReactElement {
         <AppText variant="label" numberOfLines={2} testID="visit-title">
           {property?.title ?? visit.propertyTitle}
         </AppText>
-        <DetailLine icon="person-outline" text={lead?.name} />
+        <IconText icon="person-outline" text={lead?.name} numberOfLines={1} />
         {property ? (
-          <DetailLine
+          <IconText
             icon="location-outline"
             text={formatFullAddress(property.address, countryCode)}
+            numberOfLines={1}
           />
         ) : (
-          <DetailLine icon="trash-outline" text={t('deletedProperty')} />
+          <IconText icon="trash-outline" text={t('deletedProperty')} numberOfLines={1} />
         )}
-        <DetailLine icon="document-text-outline" text={visit.notes} />
+        <IconText icon="document-text-outline" text={visit.notes} numberOfLines={1} />
       </View>
-    </View>
-  );
-}
-
-function DetailLine({ icon, text }: { icon: IconName; text?: string }): ReactElement | null {
-  if (!text) {
-    return null;
-  }
-  return (
-    <View className="flex-row items-center gap-1.5">
-      <Icon name={icon} size={16} color="muted" />
-      <AppText variant="small" color="muted" numberOfLines={1} className="flex-1">
-        {text}
-      </AppText>
     </View>
   );
 }

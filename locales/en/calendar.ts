@@ -8,12 +8,12 @@ export const calendar = {
   visitCount_other: '{{count}} visits',
   followUpCount_one: '{{count}} follow-up',
   followUpCount_other: '{{count}} follow-ups',
-  emptyDay: 'Nothing planned. Tap + to schedule a visit.',
+  emptyDay: 'Nothing planned for this day.',
   emptyPastDay: 'There were no visits on this day.',
   deletedProperty: 'Deleted property',
   needsUpdate: {
     label: 'Needs update',
-    saved: 'Visit marked as "{{status}}"',
+    saved: 'Visit marked as “{{status}}”',
   },
   form: {
     editTitle: 'Edit visit',
@@ -44,7 +44,6 @@ export const calendar = {
     saved: 'Visit saved',
     deletedMeanwhile: 'This visit was deleted on another device. Saving creates it again.',
     missingTitle: 'Visit not found',
-    missingMessage: 'It may have been deleted on another device.',
   },
   errors: {
     propertyRequired: 'Choose a property.',

@@ -15,8 +15,9 @@ export const common = {
     retry: 'Retry',
     save: 'Save',
     share: 'Share',
+    showAll: 'Show all',
   },
-  all: 'All',
+  missingRecord: 'It may have been deleted on another device.',
   linkCopied: 'Link copied',
   loading: 'Loading',
   tabs: {

@@ -5,6 +5,7 @@ export const leads = {
   unreadEnquiries_other: '{{count}} new enquiries',
   list: {
     searchPlaceholder: 'Search leads',
+    all: 'All',
     groups: { followUps: 'To follow up', enquiries: 'New enquiries', others: 'Other leads' },
     emptyTitle: 'No leads yet',
     emptyMessage:
@@ -28,7 +29,7 @@ export const leads = {
   },
   followUp: {
     label: 'Next follow-up',
-    placeholder: 'Pick a date',
+    placeholder: 'Choose a date',
     tomorrow: 'Tomorrow',
     nextWeek: 'Next week',
     markDone: 'Mark done',
@@ -49,7 +50,6 @@ export const leads = {
     editNotes: 'Edit notes',
     noNotes: 'Keep what they told you in one place.',
     missingTitle: 'This lead was deleted',
-    missingMessage: 'It may have been deleted on another device.',
   },
   properties: {
     link: 'Link properties',
@@ -108,7 +108,7 @@ export const leads = {
   },
   errors: {
     contactRequired: 'Enter a phone or an e-mail.',
-    invalidBudget: 'Enter an amount above zero, such as 450000.',
+    invalidBudget: 'Enter an amount above zero, such as 450,000.',
     tooManyNeighbourhoods: 'Use at most {{limit}} neighbourhoods.',
     neighbourhoodTooLong:
       'Separate neighbourhoods with commas; each takes up to {{limit}} characters.',

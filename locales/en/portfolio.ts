@@ -1,7 +1,6 @@
 export const portfolio = {
   addProperty: 'Add property',
   shareProperty: 'Share {{title}}',
-  showAll: 'Show all',
   noPrice: 'No price yet',
   perMonth: '/month',
   bedrooms_one: '{{count}} bed',
@@ -42,6 +41,7 @@ export const portfolio = {
     malformedPrice: 'Enter a price such as 150,000.',
     invertedRange: 'This is below the minimum.',
     apply: 'Show properties',
+    showResults_zero: 'No results',
     showResults_one: 'Show {{count}} property',
     showResults_other: 'Show {{count}} properties',
     remove: 'Remove filter: {{label}}',
@@ -50,6 +50,7 @@ export const portfolio = {
     maxPriceChip: 'Up to {{price}}',
   },
   explore: {
+    statusFilters: { all: 'All', active: 'Active', inactive: 'Inactive', draft: 'Draft' },
     search: 'Search your portfolio',
     emptyTitle: 'Your portfolio is empty',
     emptyMessage: 'Active, inactive and draft properties all appear here.',
@@ -62,6 +63,10 @@ export const portfolio = {
     inactive: 'Property deactivated',
     incomplete: 'An active property needs a photo, a price, an area and a city.',
   },
+  unpublished: {
+    draft: { message: 'Only you can see this draft.', action: 'Finish and publish' },
+    inactive: { message: "Clients can't see this property.", action: 'Activate' },
+  },
   notShareable: {
     draft: 'Publish this property to share it.',
     inactive: 'Activate this property to share it.',
@@ -70,8 +75,6 @@ export const portfolio = {
     title: 'Property',
     photo: 'Photo {{number}} of {{total}}',
     description: 'Description',
-    draftNotice: 'Only you can see this draft.',
-    finishDraft: 'Finish and publish',
     scheduleVisit: 'Schedule visit',
     publicPage: 'Public page',
     link: 'Listing link',
@@ -79,7 +82,6 @@ export const portfolio = {
     addressShown: 'Clients see the full address.',
     addressHidden: 'Street, number and postal code stay private.',
     missingTitle: 'This property was deleted',
-    missingMessage: 'Its visits are still in your calendar.',
   },
   stats: {
     title: 'Performance',

@@ -19,6 +19,7 @@ export const transfer = {
     example: 'For example: {{value}}',
     invalidRowsTitle: 'Rows that will be left out',
     row: 'Row {{number}}',
+    submit_zero: 'Nothing to import',
     submit_one: 'Import {{formattedCount}} lead',
     submit_other: 'Import {{formattedCount}} leads',
     imported_one: '{{formattedCount}} lead imported',
@@ -43,7 +44,7 @@ export const transfer = {
     introMessage:
       'One ZIP file holds your properties, leads and visits as spreadsheets, and every record as JSON.',
     includePhotos: 'Include photos',
-    includePhotosHint: 'The file can be large, so use Wi-Fi.',
+    includePhotosHint: 'Use Wi-Fi: the file can be large.',
     unsynced_one: '{{count}} change has not synced yet, so it may be missing from the export.',
     unsynced_other:
       '{{count}} changes have not synced yet, so they may be missing from the export.',

@@ -44,7 +44,8 @@ export const auth: typeof english = {
   },
   reset: {
     title: 'Revisa tu correo',
-    subtitle: 'Escribe el código de {{length}} dígitos de {{email}} y elige una nueva contraseña.',
+    subtitle:
+      'Escribe el código de {{length}} dígitos enviado a {{email}} y elige una nueva contraseña.',
     submit: 'Cambiar contraseña',
     resend: 'Enviar otro código',
     resent: 'Nuevo código solicitado',

@@ -2,7 +2,7 @@ import type { common as english } from '../en/common';
 
 export const common: typeof english = {
   actions: {
-    add: 'Añadir',
+    add: 'Agregar',
     back: 'Volver',
     cancel: 'Cancelar',
     clear: 'Limpiar',
@@ -17,8 +17,9 @@ export const common: typeof english = {
     retry: 'Reintentar',
     save: 'Guardar',
     share: 'Compartir',
+    showAll: 'Mostrar todas',
   },
-  all: 'Todos',
+  missingRecord: 'Puede que se haya eliminado en otro dispositivo.',
   linkCopied: 'Enlace copiado',
   loading: 'Cargando',
   tabs: {
@@ -86,7 +87,7 @@ export const common: typeof english = {
     both: 'Comprar o alquilar',
   },
   visitStatus: {
-    scheduled: 'Programada',
+    scheduled: 'Agendada',
     done: 'Realizada',
     cancelled: 'Cancelada',
     no_show: 'No asistió',

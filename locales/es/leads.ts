@@ -7,6 +7,7 @@ export const leads: typeof english = {
   unreadEnquiries_other: '{{count}} consultas nuevas',
   list: {
     searchPlaceholder: 'Buscar clientes',
+    all: 'Todos',
     groups: {
       followUps: 'Para seguimiento',
       enquiries: 'Consultas nuevas',
@@ -37,7 +38,7 @@ export const leads: typeof english = {
     placeholder: 'Elige una fecha',
     tomorrow: 'Mañana',
     nextWeek: 'Próxima semana',
-    markDone: 'Completar',
+    markDone: 'Marcar como hecho',
     overdue: 'Atrasado desde el {{day}}',
     due: 'Seguimiento hoy',
     upcoming: 'Seguimiento el {{day}}',
@@ -54,8 +55,7 @@ export const leads: typeof english = {
     addedOn: 'Desde el {{date}}',
     editNotes: 'Editar notas',
     noNotes: 'Guarda en un solo lugar lo que te contó.',
-    missingTitle: 'Este cliente fue eliminado',
-    missingMessage: 'Puede que se haya eliminado en otro dispositivo.',
+    missingTitle: 'Este cliente se eliminó',
   },
   properties: {
     link: 'Vincular propiedades',
@@ -72,7 +72,7 @@ export const leads: typeof english = {
   },
   visits: {
     title: 'Visitas',
-    schedule: 'Programar visita',
+    schedule: 'Agendar visita',
     empty: 'Aún no hay visitas.',
   },
   matching: {
@@ -87,8 +87,8 @@ export const leads: typeof english = {
     rentBudget: 'Hasta {{amount}}/mes',
     minBedrooms: '{{bedrooms}}+ dormitorios',
     reasons: {
-      purchaseBudget: 'Precio en presupuesto',
-      rentBudget: 'Alquiler en presupuesto',
+      purchaseBudget: 'Precio dentro del presupuesto',
+      rentBudget: 'Alquiler dentro del presupuesto',
       neighbourhood: 'En {{neighbourhood}}',
       bedrooms_one: '{{count}} dormitorio',
       bedrooms_other: '{{count}} dormitorios',
@@ -109,14 +109,14 @@ export const leads: typeof english = {
       phone: '{{name}} ya es cliente con este teléfono.',
       email: '{{name}} ya es cliente con este correo.',
     },
-    openDuplicate: 'Abrir ese cliente',
+    openDuplicate: 'Ver ese cliente',
     deletedMeanwhile:
       'Este cliente se eliminó mientras lo editabas. Al guardar, se agrega como cliente nuevo.',
     saved: 'Cliente guardado',
   },
   errors: {
-    contactRequired: 'Ingresa un teléfono o un correo.',
-    invalidBudget: 'Ingresa un monto mayor que cero, como 450000.',
+    contactRequired: 'Escribe un teléfono o un correo.',
+    invalidBudget: 'Escribe un monto mayor que cero, como 450000.',
     tooManyNeighbourhoods: 'Usa como máximo {{limit}} barrios.',
     neighbourhoodTooLong:
       'Separa los barrios con comas; cada uno admite hasta {{limit}} caracteres.',

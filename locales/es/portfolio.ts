@@ -1,9 +1,8 @@
 import type { portfolio as english } from '../en/portfolio';
 
 export const portfolio: typeof english = {
-  addProperty: 'Añadir propiedad',
+  addProperty: 'Agregar propiedad',
   shareProperty: 'Compartir {{title}}',
-  showAll: 'Mostrar todas',
   noPrice: 'Aún sin precio',
   perMonth: '/mes',
   bedrooms_one: '{{count}} dorm.',
@@ -18,7 +17,7 @@ export const portfolio: typeof english = {
   },
   home: {
     greeting: 'Hola, {{name}}',
-    welcome: 'Esta es tu cartera de propiedades',
+    welcome: 'Tu cartera de propiedades',
     activeCount_one: '{{count}} propiedad en tu minisitio',
     activeCount_other: '{{count}} propiedades en tu minisitio',
     search: 'Título, dirección o barrio',
@@ -44,6 +43,7 @@ export const portfolio: typeof english = {
     malformedPrice: 'Escribe un precio como 150000.',
     invertedRange: 'Es menor que el mínimo.',
     apply: 'Ver propiedades',
+    showResults_zero: 'Sin resultados',
     showResults_one: 'Ver {{count}} propiedad',
     showResults_other: 'Ver {{count}} propiedades',
     remove: 'Quitar filtro: {{label}}',
@@ -52,6 +52,7 @@ export const portfolio: typeof english = {
     maxPriceChip: 'Hasta {{price}}',
   },
   explore: {
+    statusFilters: { all: 'Todas', active: 'Activas', inactive: 'Inactivas', draft: 'Borradores' },
     search: 'Buscar en tu cartera',
     emptyTitle: 'Tu cartera está vacía',
     emptyMessage: 'Aquí aparecen las propiedades activas, las inactivas y los borradores.',
@@ -64,6 +65,10 @@ export const portfolio: typeof english = {
     inactive: 'Propiedad desactivada',
     incomplete: 'Una propiedad activa necesita foto, precio, superficie y ciudad.',
   },
+  unpublished: {
+    draft: { message: 'Solo tú puedes ver este borrador.', action: 'Completar y publicar' },
+    inactive: { message: 'Los clientes no ven esta propiedad.', action: 'Activar' },
+  },
   notShareable: {
     draft: 'Publica esta propiedad para compartirla.',
     inactive: 'Activa esta propiedad para compartirla.',
@@ -72,8 +77,6 @@ export const portfolio: typeof english = {
     title: 'Propiedad',
     photo: 'Foto {{number}} de {{total}}',
     description: 'Descripción',
-    draftNotice: 'Solo tú puedes ver este borrador.',
-    finishDraft: 'Completar y publicar',
     scheduleVisit: 'Agendar visita',
     publicPage: 'Página pública',
     link: 'Enlace del anuncio',
@@ -81,7 +84,6 @@ export const portfolio: typeof english = {
     addressShown: 'Los clientes ven la dirección completa.',
     addressHidden: 'La calle, el número y el código postal no se muestran.',
     missingTitle: 'Esta propiedad se eliminó',
-    missingMessage: 'Sus visitas siguen en tu agenda.',
   },
   stats: {
     title: 'Rendimiento',

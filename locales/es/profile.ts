@@ -7,7 +7,7 @@ export const profile: typeof english = {
   },
   missingPhone: {
     message: 'Tus clientes necesitan tu teléfono para llamarte o escribirte desde tu minisitio.',
-    action: 'Añadir teléfono',
+    action: 'Agregar teléfono',
   },
   photo: {
     title: 'Foto de perfil',
@@ -32,7 +32,7 @@ export const profile: typeof english = {
     country: 'País',
     currency: 'Moneda',
     currencyHint:
-      'Para nuevas propiedades y presupuestos de clientes. Los importes nunca se convierten.',
+      'Para nuevas propiedades y presupuestos de clientes. Los montos nunca se convierten.',
     timeZone: 'Zona horaria',
     timeZoneHint: 'Las estadísticas cuentan los días en esta zona.',
     saved: 'Perfil guardado',

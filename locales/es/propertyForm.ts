@@ -64,7 +64,7 @@ export const propertyForm: typeof english = {
     gallery: 'Galería',
     preparing: 'Preparando fotos…',
     emptyHint: 'La primera foto es la portada.',
-    reorderHint: 'Mantén y arrastra para reordenar, o toca una foto para ver las opciones.',
+    reorderHint: 'Mantén presionada una foto para moverla, o tócala para ver las opciones.',
     cover: 'Portada',
     name: 'Foto {{position}}',
     remove: 'Quitar foto {{position}}',

@@ -11,7 +11,7 @@ export const shortlists: typeof english = {
     unanswered: 'Sin respuesta',
   },
   hiddenProperty: 'Ya no se muestra',
-  scheduleVisit: 'Programar visita: {{title}}',
+  scheduleVisit: 'Agendar visita: {{title}}',
   resend: 'Reenviar',
   message: '¡Hola! Esto es lo que elegí para ti. Abre el enlace y marca lo que te guste.',
   revocation: {

@@ -37,7 +37,7 @@ export const sync: typeof english = {
   },
   list: {
     help: 'Estos cambios solo están guardados en este teléfono.',
-    blocked: 'Espera un cambio de arriba',
+    blocked: 'En espera de un cambio anterior',
     emptyTitle: 'Todo está sincronizado',
     emptyMessage: 'Todos tus cambios están guardados en tu cuenta.',
   },

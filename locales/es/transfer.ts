@@ -20,6 +20,7 @@ export const transfer: typeof english = {
     example: 'Por ejemplo: {{value}}',
     invalidRowsTitle: 'Filas que quedarán fuera',
     row: 'Fila {{number}}',
+    submit_zero: 'Nada que importar',
     submit_one: 'Importar {{formattedCount}} cliente',
     submit_other: 'Importar {{formattedCount}} clientes',
     imported_one: '{{formattedCount}} cliente importado',

@@ -44,7 +44,8 @@ export const auth: typeof english = {
   },
   reset: {
     title: 'Confira seu e-mail',
-    subtitle: 'Informe o código de {{length}} dígitos de {{email}} e escolha uma nova senha.',
+    subtitle:
+      'Informe o código de {{length}} dígitos enviado para {{email}} e escolha uma nova senha.',
     submit: 'Alterar senha',
     resend: 'Enviar novo código',
     resent: 'Novo código solicitado',

@@ -7,6 +7,7 @@ export const leads: typeof english = {
   unreadEnquiries_other: '{{count}} mensagens novas',
   list: {
     searchPlaceholder: 'Buscar clientes',
+    all: 'Todos',
     groups: { followUps: 'Para retornar', enquiries: 'Mensagens novas', others: 'Outros clientes' },
     emptyTitle: 'Nenhum cliente ainda',
     emptyMessage:
@@ -33,7 +34,7 @@ export const leads: typeof english = {
     placeholder: 'Escolha uma data',
     tomorrow: 'Amanhã',
     nextWeek: 'Semana que vem',
-    markDone: 'Concluir',
+    markDone: 'Já retornei',
     overdue: 'Atrasado desde {{day}}',
     due: 'Retornar hoje',
     upcoming: 'Retornar {{day}}',
@@ -51,7 +52,6 @@ export const leads: typeof english = {
     editNotes: 'Editar anotações',
     noNotes: 'Guarde em um só lugar o que o cliente contou.',
     missingTitle: 'Este cliente foi excluído',
-    missingMessage: 'Ele pode ter sido excluído em outro aparelho.',
   },
   properties: {
     link: 'Vincular imóveis',
@@ -104,14 +104,14 @@ export const leads: typeof english = {
       phone: '{{name}} já é cliente com este telefone.',
       email: '{{name}} já é cliente com este e-mail.',
     },
-    openDuplicate: 'Abrir esse cliente',
+    openDuplicate: 'Ver esse cliente',
     deletedMeanwhile:
       'Este cliente foi excluído enquanto você editava. Ao salvar, ele entra como novo cliente.',
     saved: 'Cliente salvo',
   },
   errors: {
     contactRequired: 'Informe um telefone ou um e-mail.',
-    invalidBudget: 'Informe um valor maior que zero, como 450000.',
+    invalidBudget: 'Informe um valor maior que zero, como 450.000.',
     tooManyNeighbourhoods: 'Use no máximo {{limit}} bairros.',
     neighbourhoodTooLong:
       'Separe os bairros com vírgulas; cada um pode ter até {{limit}} caracteres.',

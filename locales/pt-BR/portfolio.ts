@@ -3,7 +3,6 @@ import type { portfolio as english } from '../en/portfolio';
 export const portfolio: typeof english = {
   addProperty: 'Adicionar imóvel',
   shareProperty: 'Compartilhar {{title}}',
-  showAll: 'Mostrar todos',
   noPrice: 'Ainda sem preço',
   perMonth: '/mês',
   bedrooms_one: '{{count}} quarto',
@@ -18,7 +17,7 @@ export const portfolio: typeof english = {
   },
   home: {
     greeting: 'Olá, {{name}}',
-    welcome: 'Esta é a sua carteira de imóveis',
+    welcome: 'Sua carteira de imóveis',
     activeCount_one: '{{count}} imóvel no seu minissite',
     activeCount_other: '{{count}} imóveis no seu minissite',
     search: 'Título, endereço ou bairro',
@@ -41,9 +40,10 @@ export const portfolio: typeof english = {
     propertyType: 'Tipo de imóvel',
     minPrice: 'Preço mínimo',
     maxPrice: 'Preço máximo',
-    malformedPrice: 'Digite um preço como 150.000.',
+    malformedPrice: 'Informe um preço como 150.000.',
     invertedRange: 'Está abaixo do mínimo.',
     apply: 'Ver imóveis',
+    showResults_zero: 'Nenhum imóvel',
     showResults_one: 'Ver {{count}} imóvel',
     showResults_other: 'Ver {{count}} imóveis',
     remove: 'Remover filtro: {{label}}',
@@ -52,6 +52,7 @@ export const portfolio: typeof english = {
     maxPriceChip: 'Até {{price}}',
   },
   explore: {
+    statusFilters: { all: 'Todos', active: 'Ativos', inactive: 'Inativos', draft: 'Rascunhos' },
     search: 'Buscar na sua carteira',
     emptyTitle: 'Sua carteira está vazia',
     emptyMessage: 'Imóveis ativos, inativos e rascunhos aparecem aqui.',
@@ -64,6 +65,10 @@ export const portfolio: typeof english = {
     inactive: 'Imóvel desativado',
     incomplete: 'Um imóvel ativo precisa de foto, preço, área e cidade.',
   },
+  unpublished: {
+    draft: { message: 'Só você vê este rascunho.', action: 'Concluir e publicar' },
+    inactive: { message: 'Os clientes não veem este imóvel.', action: 'Ativar' },
+  },
   notShareable: {
     draft: 'Publique este imóvel para compartilhá-lo.',
     inactive: 'Ative este imóvel para compartilhá-lo.',
@@ -72,8 +77,6 @@ export const portfolio: typeof english = {
     title: 'Imóvel',
     photo: 'Foto {{number}} de {{total}}',
     description: 'Descrição',
-    draftNotice: 'Só você vê este rascunho.',
-    finishDraft: 'Concluir e publicar',
     scheduleVisit: 'Agendar visita',
     publicPage: 'Página pública',
     link: 'Link do anúncio',
@@ -81,7 +84,6 @@ export const portfolio: typeof english = {
     addressShown: 'Os clientes veem o endereço completo.',
     addressHidden: 'Rua, número e CEP ficam ocultos.',
     missingTitle: 'Este imóvel foi excluído',
-    missingMessage: 'As visitas continuam na sua agenda.',
   },
   stats: {
     title: 'Desempenho',

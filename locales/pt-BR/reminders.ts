@@ -8,5 +8,5 @@ export const reminders: typeof english = {
   switchLabel: 'Visitas e retornos',
   switchDescription: 'Uma hora antes da visita e na manhã do retorno.',
   permissionDenied:
-    'As notificações do Doorfolio estão desativadas. Ative-as nos ajustes do celular para receber lembretes.',
+    'As notificações do Doorfolio estão desativadas. Ative-as nas configurações do celular para receber lembretes.',
 };

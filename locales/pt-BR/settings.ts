@@ -12,7 +12,7 @@ export const settings: typeof english = {
   },
   account: {
     title: 'Conta',
-    signedInAs: 'Conectado como {{email}}',
+    signedInAs: 'Conta: {{email}}',
   },
   deletion: {
     action: 'Excluir conta',

@@ -15,12 +15,12 @@ export const shortlists: typeof english = {
   resend: 'Reenviar',
   message: 'Olá! Veja o que separei para você. Abra o link e marque o que gostar.',
   revocation: {
-    action: 'Revogar',
-    title: 'Revogar este link?',
+    action: 'Desativar',
+    title: 'Desativar este link?',
     message: 'O link deixa de funcionar para sempre. As respostas já recebidas continuam aqui.',
     offlineWarning:
       'Você está offline. O link continua funcionando até esta alteração sincronizar.',
-    status: 'Revogada',
+    status: 'Desativada',
   },
   form: {
     title: 'Nova seleção',

@@ -7,10 +7,10 @@ export const sync: typeof english = {
   refusedCount_one: '{{count}} alteração não sincronizada',
   refusedCount_other: '{{count}} alterações não sincronizadas',
   errors: {
-    offline: 'Você está offline. Conecte-se à internet e tente novamente.',
-    noResponse: 'Não foi possível acessar o Doorfolio. Verifique sua conexão e tente novamente.',
-    unexpectedResponse: 'O Doorfolio está indisponível no momento. Tente novamente em instantes.',
-    unknown: 'Algo deu errado. Tente novamente.',
+    offline: 'Você está offline. Conecte-se à internet e tente de novo.',
+    noResponse: 'Não foi possível acessar o Doorfolio. Verifique sua conexão e tente de novo.',
+    unexpectedResponse: 'O Doorfolio está indisponível no momento. Tente de novo em instantes.',
+    unknown: 'Algo deu errado. Tente de novo.',
   },
   limits: {
     properties_one: 'Seu plano permite {{count}} imóvel.',

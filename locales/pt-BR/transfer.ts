@@ -21,6 +21,7 @@ export const transfer: typeof english = {
     example: 'Exemplo: {{value}}',
     invalidRowsTitle: 'Linhas que ficarão de fora',
     row: 'Linha {{number}}',
+    submit_zero: 'Nada para importar',
     submit_one: 'Importar {{formattedCount}} cliente',
     submit_other: 'Importar {{formattedCount}} clientes',
     imported_one: '{{formattedCount}} cliente importado',
@@ -35,7 +36,7 @@ export const transfer: typeof english = {
       email: 'E-mail',
       interest: 'Interesse',
       status: 'Status',
-      notes: 'Observações',
+      notes: 'Anotações',
       ignore: 'Não importar',
     },
   },
@@ -45,7 +46,7 @@ export const transfer: typeof english = {
     introMessage:
       'Um arquivo ZIP traz seus imóveis, clientes e visitas em planilhas, e todos os registros em JSON.',
     includePhotos: 'Incluir fotos',
-    includePhotosHint: 'O arquivo pode ficar grande. Prefira o Wi-Fi.',
+    includePhotosHint: 'Use Wi-Fi: o arquivo pode ficar grande.',
     unsynced_one: '{{count}} alteração ainda não foi sincronizada e pode faltar na exportação.',
     unsynced_other:
       '{{count}} alterações ainda não foram sincronizadas e podem faltar na exportação.',

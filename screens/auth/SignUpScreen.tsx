@@ -42,6 +42,7 @@ export function SignUpScreen(): ReactElement {
         control={control}
         name="name"
         label={t('fields.name')}
+        isRequired
         autoCapitalize="words"
         autoComplete="name"
         autoCorrect={false}
@@ -52,6 +53,7 @@ export function SignUpScreen(): ReactElement {
         control={control}
         name="email"
         label={t('fields.email')}
+        isRequired
         {...ACCOUNT_EMAIL_PROPS}
         {...NEXT_FIELD_PROPS}
         onSubmitEditing={() => setFocus('password')}
@@ -60,6 +62,7 @@ export function SignUpScreen(): ReactElement {
         control={control}
         name="password"
         label={t('fields.password')}
+        isRequired
         hint={t('fields.passwordHint', { min: MIN_PASSWORD_LENGTH })}
         isPassword
         autoComplete="new-password"

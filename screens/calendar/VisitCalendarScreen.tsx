@@ -76,6 +76,7 @@ export function VisitCalendarScreen({
       )}
       <FloatingButton
         label={t('newVisit')}
+        isLabelVisible
         onPress={() => navigation.navigate('VisitForm', { date: selectedDay })}
       />
     </TabScreen>

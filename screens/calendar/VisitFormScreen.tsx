@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyStateView } from '../../components/common/EmptyStateView';
-import { StackScreen } from '../../components/common/StackScreen';
+import { MissingRecordScreen } from '../../components/common/MissingRecordScreen';
 import { VisitEditor } from '../../components/visitForm/VisitEditor';
 import { useRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
@@ -26,15 +25,7 @@ export function VisitFormScreen({ navigation, route }: ScreenProps<'VisitForm'>)
   }
 
   if (wasMissingOnOpen) {
-    return (
-      <StackScreen title={t('form.editTitle')}>
-        <EmptyStateView
-          icon="calendar-outline"
-          title={t('form.missingTitle')}
-          message={t('form.missingMessage')}
-        />
-      </StackScreen>
-    );
+    return <MissingRecordScreen headerTitle={t('form.editTitle')} title={t('form.missingTitle')} />;
   }
   return (
     <VisitEditor visit={visit} defaults={defaults} isEditing={isEditing} onSaved={closeAfterSave} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DeleteRecordButton } from '../../components/common/DeleteRecordButton';
+import { MissingRecordScreen } from '../../components/common/MissingRecordScreen';
 import { RoundIconButton } from '../../components/common/RoundIconButton';
 import { ScrollScreen } from '../../components/common/ScrollScreen';
 import { ContactButtons } from '../../components/leadDetails/ContactButtons';
@@ -16,7 +17,6 @@ import { LeadProgressSection } from '../../components/leadDetails/LeadProgressSe
 import { LeadVisitsSection } from '../../components/leadDetails/LeadVisitsSection';
 import { LinkedPropertiesSection } from '../../components/leadDetails/LinkedPropertiesSection';
 import { MatchingPropertiesSection } from '../../components/leadDetails/MatchingPropertiesSection';
-import { MissingLeadView } from '../../components/leads/MissingLeadView';
 import { ShortlistsSection } from '../../components/shortlists/ShortlistsSection';
 import { useRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
@@ -26,7 +26,11 @@ export function LeadDetailsScreen({ navigation, route }: ScreenProps<'LeadDetail
   const { leadId } = route.params;
   const lead = useRecord('lead', leadId);
 
-  if (!lead) return <MissingLeadView />;
+  if (!lead) {
+    return (
+      <MissingRecordScreen headerTitle={t('details.title')} title={t('details.missingTitle')} />
+    );
+  }
 
   const editButton = (
     <RoundIconButton
@@ -39,8 +43,6 @@ export function LeadDetailsScreen({ navigation, route }: ScreenProps<'LeadDetail
 
   return (
     <ScrollScreen
-      // A reminder can replace leadId in place; an open dialog must not pass to the other lead.
-      key={leadId}
       title={t('details.title')}
       headerAction={editButton}
       footer={<LeadFooterActions lead={lead} />}>

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/common/ActionButton';
 import { FormScreen } from '../../components/common/FormScreen';
 import { Notice } from '../../components/common/Notice';
-import { ContactFields } from '../../components/leadForm/ContactFields';
-import { PreferenceFields } from '../../components/leadForm/PreferenceFields';
-import { ProgressFields } from '../../components/leadForm/ProgressFields';
+import { ContactSection } from '../../components/leadForm/ContactSection';
+import { PreferencesSection } from '../../components/leadForm/PreferencesSection';
+import { ProgressSection } from '../../components/leadForm/ProgressSection';
 import { useLeadForm } from '../../hooks/leads/useLeadForm';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { ScreenProps } from '../../navigation/routes';
@@ -44,9 +44,9 @@ export function LeadFormScreen({ navigation, route }: ScreenProps<'LeadForm'>): 
       discardGuard={discardGuard}
       footer={saveButton}>
       {isLeadDeleted && <Notice tone="warning" message={t('form.deletedMeanwhile')} />}
-      <ContactFields form={form} leadId={leadId} />
-      <PreferenceFields control={form.control} shouldFocusBudget={initialFocus === 'budget'} />
-      <ProgressFields control={form.control} shouldFocusNotes={initialFocus === 'notes'} />
+      <ContactSection form={form} leadId={leadId} />
+      <PreferencesSection control={form.control} shouldFocusBudget={initialFocus === 'budget'} />
+      <ProgressSection control={form.control} shouldFocusNotes={initialFocus === 'notes'} />
     </FormScreen>
   );
 }

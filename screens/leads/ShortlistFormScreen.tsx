@@ -1,11 +1,19 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { MissingLeadView } from '../../components/leads/MissingLeadView';
+import { MissingRecordScreen } from '../../components/common/MissingRecordScreen';
 import { ShortlistForm } from '../../components/shortlists/ShortlistForm';
 import { useRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function ShortlistFormScreen({ route }: ScreenProps<'ShortlistForm'>): ReactElement {
+  const { t } = useTranslation('leads');
   const lead = useRecord('lead', route.params.leadId);
-  return lead ? <ShortlistForm lead={lead} /> : <MissingLeadView />;
+  if (!lead) {
+    return (
+      <MissingRecordScreen headerTitle={t('details.title')} title={t('details.missingTitle')} />
+    );
+  }
+
+  return <ShortlistForm lead={lead} />;
 }

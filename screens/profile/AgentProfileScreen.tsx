@@ -46,7 +46,7 @@ export function AgentProfileScreen({ navigation }: TabScreenProps<'Profile'>): R
               message={t('missingPhone.message')}
               action={{
                 label: t('missingPhone.action'),
-                onPress: () => navigation.navigate('ProfileForm'),
+                onPress: () => navigation.navigate('ProfileForm', { initialFocus: 'phone' }),
               }}
             />
           )}

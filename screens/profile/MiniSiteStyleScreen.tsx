@@ -3,11 +3,13 @@ import isEmpty from 'lodash/isEmpty';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ActionButton } from '../../components/common/ActionButton';
-import { ChipSelectField } from '../../components/common/ChipSelectField';
+import { BrandGradient } from '../../components/common/BrandGradient';
 import { FormScreen } from '../../components/common/FormScreen';
 import { Notice } from '../../components/common/Notice';
+import { SegmentedField } from '../../components/common/SegmentedField';
 import { ColorField } from '../../components/profile/ColorField';
 import { MiniSitePreview } from '../../components/profile/MiniSitePreview';
 import { ACCENT_SWATCHES, PRIMARY_SWATCHES } from '../../constants/miniSiteSwatches';
@@ -60,13 +62,19 @@ export function MiniSiteStyleScreen(): ReactElement {
           className="flex-1"
         />
       }>
-      <MiniSitePreview theme={previewTheme} />
+      <View className="-mx-6 -mt-6 px-6 pt-2">
+        {/* The gradient continues the header, and starts above the content to cover an overscroll. */}
+        <View className="absolute inset-x-0 -top-96 bottom-1/2 overflow-hidden rounded-b-[32px]">
+          <BrandGradient />
+        </View>
+        <MiniSitePreview theme={previewTheme} />
+      </View>
       <ColorField control={control} name="primary" swatches={PRIMARY_SWATCHES} />
       {hasLowContrast(previewTheme.primary) && (
         <Notice tone="warning" message={t('style.lowContrast')} className="-mt-3" />
       )}
       <ColorField control={control} name="accent" swatches={ACCENT_SWATCHES} />
-      <ChipSelectField
+      <SegmentedField
         label={t('style.background')}
         options={[
           { value: 'light', label: t('style.light'), icon: 'sunny-outline' },

@@ -7,13 +7,14 @@ import { ConfirmDialog } from '../../components/common/ConfirmDialog';
 import { FormScreen } from '../../components/common/FormScreen';
 import { FormTextField } from '../../components/common/FormTextField';
 import { Section } from '../../components/common/Section';
-import { RegionFields } from '../../components/profile/RegionFields';
+import { RegionSection } from '../../components/profile/RegionSection';
 import { useProfileForm } from '../../hooks/account/useProfileForm';
 import { usePublicUrls } from '../../hooks/usePublicUrls';
 import { useAgent } from '../../hooks/useRecords';
+import type { ScreenProps } from '../../navigation/routes';
 import { MAX_BIO_LENGTH } from '../../utils/account/profileSchema';
 
-export function ProfileFormScreen(): ReactElement {
+export function ProfileFormScreen({ route }: ScreenProps<'ProfileForm'>): ReactElement {
   const { t } = useTranslation(['profile', 'auth', 'common']);
   const agent = useAgent();
   const { baseUrl } = usePublicUrls();
@@ -57,6 +58,7 @@ export function ProfileFormScreen(): ReactElement {
           hint={t('form.phoneHint')}
           keyboardType="phone-pad"
           autoComplete="tel"
+          autoFocus={route.params?.initialFocus === 'phone'}
         />
         <FormTextField
           control={control}
@@ -68,9 +70,7 @@ export function ProfileFormScreen(): ReactElement {
         />
         <SlugField control={control} name="slug" baseUrl={baseUrl} currentSlug={agent.slug} />
       </Section>
-      <Section title={t('form.regionSection')}>
-        <RegionFields form={form} />
-      </Section>
+      <RegionSection form={form} />
       <ConfirmDialog
         isVisible={slugWarning.isVisible}
         title={t('slugWarning.title')}

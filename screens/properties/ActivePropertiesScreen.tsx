@@ -6,13 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ChipRow } from '../../components/common/ChipRow';
 import { EmptyStateView } from '../../components/common/EmptyStateView';
+import { FirstSyncPlaceholder } from '../../components/common/FirstSyncPlaceholder';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../components/common/FloatingButton';
 import { StatusBarBackdrop } from '../../components/common/StatusBarBackdrop';
 import { SyncRefreshControl } from '../../components/common/SyncRefreshControl';
 import { PhotoUploadNotice } from '../../components/photos/PhotoUploadNotice';
 import { GreetingHero } from '../../components/properties/GreetingHero';
 import { PropertyListCard } from '../../components/properties/PropertyListCard';
-import { PropertyListPlaceholder } from '../../components/properties/PropertyListPlaceholder';
 import { ActiveFilterChips } from '../../components/propertyFilters/ActiveFilterChips';
 import { FiltersChip } from '../../components/propertyFilters/FiltersChip';
 import { SortChip } from '../../components/propertyFilters/SortChip';
@@ -61,7 +61,7 @@ export function ActivePropertiesScreen(): ReactElement {
       icon="search-outline"
       title={t('home.noResultsTitle')}
       message={t('home.noResultsMessage')}
-      action={{ label: t('showAll'), onPress: search.reset }}
+      action={{ label: t('common:actions.showAll'), onPress: search.reset }}
     />
   ) : (
     <EmptyStateView
@@ -80,9 +80,9 @@ export function ActivePropertiesScreen(): ReactElement {
         renderItem={({ item }) => <PropertyListCard property={item} onShare={shareProperty} />}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <PropertyListPlaceholder skeletonClassName="h-96 rounded-3xl">
+          <FirstSyncPlaceholder skeletonClassName="h-96 rounded-3xl">
             {emptyState}
-          </PropertyListPlaceholder>
+          </FirstSyncPlaceholder>
         }
         refreshControl={<SyncRefreshControl progressViewOffset={insets.top} />}
         // Otherwise a new sort order scrolls to wherever the first card has moved.
@@ -92,7 +92,10 @@ export function ActivePropertiesScreen(): ReactElement {
         contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}
       />
       <StatusBarBackdrop />
-      <FloatingButton label={t('addProperty')} onPress={addProperty} />
+      {/* On a small screen it would cover the text and button of an empty state. */}
+      {search.results.length > 0 && (
+        <FloatingButton label={t('addProperty')} onPress={addProperty} />
+      )}
     </View>
   );
 }

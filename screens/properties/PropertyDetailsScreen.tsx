@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EmptyStateView } from '../../components/common/EmptyStateView';
+import { MissingRecordScreen } from '../../components/common/MissingRecordScreen';
 import { RoundIconButton } from '../../components/common/RoundIconButton';
-import { StackScreen } from '../../components/common/StackScreen';
 import { SyncRefreshControl } from '../../components/common/SyncRefreshControl';
 import { PhotoCarousel } from '../../components/propertyDetails/PhotoCarousel';
 import { PropertyActionBar } from '../../components/propertyDetails/PropertyActionBar';
@@ -23,13 +22,7 @@ export function PropertyDetailsScreen({
 
   if (!property) {
     return (
-      <StackScreen title={t('details.title')}>
-        <EmptyStateView
-          icon="home-outline"
-          title={t('details.missingTitle')}
-          message={t('details.missingMessage')}
-        />
-      </StackScreen>
+      <MissingRecordScreen headerTitle={t('details.title')} title={t('details.missingTitle')} />
     );
   }
   return (

@@ -35,6 +35,8 @@ export function PropertyFormScreen({
   const property = useRecord('property', editor.propertyId);
   const isDeleted = editor.propertyId !== undefined && property === undefined;
 
+  const isDraft = property === undefined || property.status === 'draft';
+  const isNew = isDraft && route.params?.propertyId === undefined;
   const photoSelection = usePhotoSelection();
   const deleteUnsavedPhotos = useUnsavedPhotoCleanup(editor);
   const discardGuard = useDiscardGuard(
@@ -54,12 +56,12 @@ export function PropertyFormScreen({
 
   return (
     <FormScreen
-      title={route.params?.propertyId ? t('editTitle') : t('newTitle')}
+      title={isNew ? t('newTitle') : t('editTitle')}
       discardGuard={discardGuard}
       scrollViewRef={scrollViewRef}
       footer={
         <PropertyFormActions
-          isDraft={property === undefined || property.status === 'draft'}
+          isDraft={isDraft}
           isDisabled={isDeleted || photoSelection.isPreparing}
           runningAction={runningAction}
           onSubmit={(action) => void submitForm(action)}
@@ -82,7 +84,7 @@ export function PropertyFormScreen({
         cancelLabel={t('notNow')}
         onConfirm={() => {
           setIsPromptingForPhone(false);
-          navigation.replace('ProfileForm');
+          navigation.replace('ProfileForm', { initialFocus: 'phone' });
         }}
         onCancel={() => {
           setIsPromptingForPhone(false);

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { ActionButton } from '../../components/common/ActionButton';
 import { AppText } from '../../components/common/AppText';
-import { Card } from '../../components/common/Card';
 import { EmptyStateView } from '../../components/common/EmptyStateView';
 import { FormError } from '../../components/common/FormError';
+import { MenuCard } from '../../components/common/MenuCard';
 import { Notice } from '../../components/common/Notice';
 import { ScrollScreen } from '../../components/common/ScrollScreen';
 import { SwitchRow } from '../../components/common/SwitchRow';
@@ -53,8 +53,9 @@ export function DataExportScreen(): ReactElement {
         icon="archive-outline"
         title={t('export.introTitle')}
         message={t('export.introMessage')}
+        className="-mx-6 -my-8"
       />
-      <Card>
+      <MenuCard>
         <SwitchRow
           icon="images-outline"
           label={t('export.includePhotos')}
@@ -62,7 +63,7 @@ export function DataExportScreen(): ReactElement {
           value={includePhotos}
           onChange={setIncludePhotos}
         />
-      </Card>
+      </MenuCard>
       {unsyncedCount > 0 && (
         <Notice tone="warning" message={t('export.unsynced', { count: unsyncedCount })} />
       )}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ActionButton } from '../../components/common/ActionButton';
 import { EmptyStateView } from '../../components/common/EmptyStateView';
@@ -29,19 +30,25 @@ export function LeadImportScreen({ navigation }: ScreenProps<'LeadImport'>): Rea
   const { preview, isBusy } = leadImport;
 
   if (preview === null) {
-    return (
-      <ScrollScreen title={t('import.title')}>
-        <EmptyStateView
-          icon="people-outline"
-          title={t('import.introTitle')}
-          message={t('import.introMessage')}
-        />
+    const footer = (
+      <View className="flex-1 gap-2">
         <FormError message={leadImport.fileErrorMessage} />
         <ActionButton
           label={t('import.chooseFile')}
           icon="document-attach-outline"
           isLoading={isBusy}
           onPress={leadImport.chooseFile}
+        />
+      </View>
+    );
+
+    return (
+      <ScrollScreen title={t('import.title')} footer={footer}>
+        <EmptyStateView
+          icon="people-outline"
+          title={t('import.introTitle')}
+          message={t('import.introMessage')}
+          className="-mx-6 grow"
         />
       </ScrollScreen>
     );

@@ -40,6 +40,16 @@ it.each(['Active', 'Inactive', 'Draft'])('lists one status under the %s chip', a
   await expectPropertyTitles([`${chipName} flat`]);
 });
 
+it('clears a status chip with no properties on Show all', async () => {
+  await renderApp({ properties: [buildProperty({ title: 'Active flat' })] });
+  await openTab('Explore');
+  await selectOption('Draft');
+
+  await pressButton('Show all');
+
+  await expectPropertyTitles(['Active flat']);
+});
+
 it('sends an offline activation after reconnecting', async () => {
   const property = buildProperty({ status: 'inactive' });
   const app = await renderApp({ properties: [property] });

@@ -64,6 +64,16 @@ it('says so when no lead matches the query', async () => {
   expect(await screen.findByText('No leads found')).toBeOnTheScreen();
 });
 
+it('clears a query with no matches on Show all', async () => {
+  await renderLeadList();
+  await searchLeads('Pedro');
+
+  await pressButton('Show all');
+
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+  expect(await screen.findByText('João')).toBeOnTheScreen();
+});
+
 it('filters by status', async () => {
   await renderLeadList();
 

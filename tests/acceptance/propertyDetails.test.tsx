@@ -88,6 +88,16 @@ it('does not share an inactive property', async () => {
   expect(app.services.sharing.sharedLinks).toEqual([]);
 });
 
+it('activates an inactive property from its notice', async () => {
+  const { app, property } = await renderPropertyDetails({ status: 'inactive' });
+
+  await pressButton('Activate');
+
+  await screen.findByText('Property activated');
+  await app.sync();
+  expect(await fetchServerProperty(app, property)).toMatchObject({ status: 'active' });
+});
+
 it('opens the public page as a preview', async () => {
   const { app, property } = await renderPropertyDetails();
 

@@ -119,11 +119,11 @@ it('leaves a draft when the server refuses a photo', async () => {
   await expectServerProperty(app, { status: 'draft', photos: [{ order: 0 }] });
 });
 
-it('leads an agent with no contact phone to the profile form', async () => {
+it('leads an agent with no contact phone to the phone field of the profile form', async () => {
   await renderPublishableForm({ agent: { phone: null } });
 
   await pressButton('Publish');
   await pressDialogButton('Add phone');
 
-  expect(await screen.findByText('Edit profile')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Contact phone')).toHaveProp('autoFocus', true);
 });

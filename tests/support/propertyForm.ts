@@ -8,7 +8,7 @@ const AGENT_WITH_PHONE = { phone: '+5531988887777' };
 
 export async function renderNewPropertyForm(options = {}) {
   const app = await renderApp({ agent: AGENT_WITH_PHONE, ...options });
-  await pressButton('Add property');
+  await pressButton(/^Add( property)?$/);
   await screen.findByText('New property');
   return app;
 }

@@ -16,15 +16,15 @@ import { BudgetField } from './BudgetField';
 import { LinkedPropertiesField } from './LinkedPropertiesField';
 import { NeighbourhoodsField } from './NeighbourhoodsField';
 
-interface PreferenceFieldsProps {
+interface PreferencesSectionProps {
   control: Control<LeadFormValues>;
   shouldFocusBudget: boolean;
 }
 
-export function PreferenceFields({
+export function PreferencesSection({
   control,
   shouldFocusBudget,
-}: PreferenceFieldsProps): ReactElement {
+}: PreferencesSectionProps): ReactElement {
   const { t } = useTranslation(['leads', 'common']);
   const { field: interest } = useController({ control, name: 'interest' });
   const { field: propertyTypes } = useController({ control, name: 'propertyTypes' });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Controller, type Control } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_NOTES_LENGTH, type LeadFormValues } from '../../utils/leads/leadFormSchema';
@@ -8,26 +8,20 @@ import { Section } from '../common/Section';
 import { FollowUpField } from '../leads/FollowUpField';
 import { LeadStatusField } from '../leads/LeadStatusField';
 
-interface ProgressFieldsProps {
+interface ProgressSectionProps {
   control: Control<LeadFormValues>;
   shouldFocusNotes: boolean;
 }
 
-export function ProgressFields({ control, shouldFocusNotes }: ProgressFieldsProps): ReactElement {
+export function ProgressSection({ control, shouldFocusNotes }: ProgressSectionProps): ReactElement {
   const { t } = useTranslation('leads');
+  const { field: status } = useController({ control, name: 'status' });
+  const { field: followUpOn } = useController({ control, name: 'followUpOn' });
 
   return (
     <Section title={t('form.progressSection')}>
-      <Controller
-        control={control}
-        name="status"
-        render={({ field }) => <LeadStatusField value={field.value} onChange={field.onChange} />}
-      />
-      <Controller
-        control={control}
-        name="followUpOn"
-        render={({ field }) => <FollowUpField value={field.value} onChange={field.onChange} />}
-      />
+      <LeadStatusField value={status.value} onChange={status.onChange} />
+      <FollowUpField value={followUpOn.value} onChange={followUpOn.onChange} />
       <FormTextField
         control={control}
         name="notes"

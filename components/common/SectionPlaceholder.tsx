@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../common/AppText';
-import { Icon, type IconName } from '../common/Icon';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 
 interface SectionPlaceholderProps {
   icon: IconName;

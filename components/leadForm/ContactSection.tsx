@@ -7,13 +7,13 @@ import { FormTextField } from '../common/FormTextField';
 import { Section } from '../common/Section';
 import { DuplicateLeadNotice } from './DuplicateLeadNotice';
 
-interface ContactFieldsProps {
+interface ContactSectionProps {
   form: UseFormReturn<LeadFormValues>;
   leadId: string | undefined;
 }
 
 /** Autofill is off, because it would offer the agent's own details. */
-export function ContactFields({ form, leadId }: ContactFieldsProps): ReactElement {
+export function ContactSection({ form, leadId }: ContactSectionProps): ReactElement {
   const { t } = useTranslation('leads');
   const { control, setFocus } = form;
 

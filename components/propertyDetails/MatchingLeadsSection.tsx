@@ -8,9 +8,9 @@ import type { Property } from '../../utils/records';
 import { Card } from '../common/Card';
 import { ExpandableList } from '../common/ExpandableList';
 import { Section } from '../common/Section';
-import { LeadSummaryRow } from './LeadSummaryRow';
-import { MatchReasons } from './MatchReasons';
-import { SectionPlaceholder } from './SectionPlaceholder';
+import { SectionPlaceholder } from '../common/SectionPlaceholder';
+import { LeadSummaryRow } from '../leads/LeadSummaryRow';
+import { MatchReasons } from '../leads/MatchReasons';
 
 export function MatchingLeadsSection({ property }: { property: Property }): ReactElement | null {
   const { t } = useTranslation('leads');

@@ -8,12 +8,13 @@ import { convertPhoneText } from '../../utils/account/profileSchema';
 import { getCountryOptions, TIME_ZONE_OPTIONS } from '../../utils/account/regionOptions';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../utils/languages';
 import { ChipSelectField } from '../common/ChipSelectField';
+import { Section } from '../common/Section';
 import { CurrencyField } from './CurrencyField';
 import { RegionPicker } from './RegionPicker';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
-export function RegionFields({ form }: { form: ProfileForm }): ReactElement {
+export function RegionSection({ form }: { form: ProfileForm }): ReactElement {
   const { t } = useTranslation('profile');
   const { locale: language } = useAgent();
   const { control } = form;
@@ -28,7 +29,7 @@ export function RegionFields({ form }: { form: ProfileForm }): ReactElement {
   }
 
   return (
-    <>
+    <Section title={t('form.regionSection')}>
       <ChipSelectField
         label={t('form.language')}
         hint={t('form.languageHint')}
@@ -55,6 +56,6 @@ export function RegionFields({ form }: { form: ProfileForm }): ReactElement {
         value={timeZone.value}
         onChange={timeZone.onChange}
       />
-    </>
+    </Section>
   );
 }

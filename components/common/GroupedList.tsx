@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 
 import { flattenGroups, type ListGroup } from '../../utils/groupedList';
-import { AppText } from '../common/AppText';
+import { AppText } from './AppText';
 
 type ForwardedListProps = Pick<
   FlashListProps<unknown>,
