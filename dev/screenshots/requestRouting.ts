@@ -4,18 +4,14 @@ import type { Page, Route } from 'playwright-core';
 import { BUNDLE_DIRECTORY } from './reviewBundle';
 import type { NetworkState } from './scenario';
 
+export const SYNC_URL_PATTERN = /\/sync\b/;
+
 const BUNDLE_PATH_PATTERN = /^\/(index\.html$|_expo\/|assets\/)/;
 
-const SERVER_ERROR_BODY = {
-  code: 'internal_error',
-  message: 'Something went wrong on our side. Try again in a moment.',
-  fieldErrors: {},
-};
-
-const API_HANDLERS: Record<NetworkState, (route: Route) => Promise<void>> = {
+export const API_HANDLERS: Record<NetworkState, (route: Route) => Promise<void>> = {
   online: (route) => route.continue(),
   offline: (route) => route.abort('internetdisconnected'),
-  failing: (route) => route.fulfill({ status: 500, json: SERVER_ERROR_BODY }),
+  failing: (route) => route.fulfill({ status: 503 }),
   stalled: () => Promise.resolve(),
 };
 

@@ -4,7 +4,7 @@ import type { JSHandle, Page } from 'playwright-core';
 import type { TabParamList } from '../../navigation/routes';
 import type { FakeDeviceServices } from '../fakes/fakeDeviceServices';
 
-/** `failing` answers every API request with a 500; `stalled` never answers. */
+/** `failing` answers every API request with a 503; `stalled` never answers. */
 export type NetworkState = 'online' | 'offline' | 'failing' | 'stalled';
 
 export interface ScenarioContext {
@@ -22,8 +22,8 @@ export interface ScenarioContext {
 export interface Scenario {
   /** The start of the screenshot file names. */
   name: string;
-  /** Defaults to `demo`, which all scenarios of a run share. `empty` is a new account. */
-  account?: 'demo' | 'empty' | 'signedOut';
+  /** Defaults to `demo`, which all scenarios of a run share. The other accounts are new each time. */
+  account?: 'demo' | 'empty' | 'longText' | 'signedOut';
   /** A taller viewport, in points, to show the whole of a scrolling screen. */
   height?: number;
   /** Drives the app from its first screen to the state to capture. */

@@ -5,9 +5,10 @@ import type { Browser, Page } from 'playwright-core';
 
 import type { FakeDeviceServices } from '../fakes/fakeDeviceServices';
 import { PROJECT_DIRECTORY } from '../scripts/processes';
-import { createEmptyAccount, DEMO_CREDENTIALS, setDemoLanguage, signIn } from './accounts';
+import { createEmptyAccount, prepareDemoAccount, signIn } from './accounts';
+import { createLongTextAccount } from './longTextAccount';
 import { captureSettledPage, scaleText } from './pageCapture';
-import { routeRequests } from './requestRouting';
+import { routeRequests, SYNC_URL_PATTERN } from './requestRouting';
 import type { NetworkState, Scenario, ScenarioContext } from './scenario';
 
 export const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
@@ -15,6 +16,18 @@ export const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
 const PHONES = {
   '320': { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
   '390': { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+};
+
+/** A phone draws no focus ring, and applies `pointerEvents: none` to a view's whole subtree. */
+const PHONE_STYLES = `
+  :focus { outline: none }
+  .pointer-events-none * { pointer-events: none !important }
+`;
+
+const ACCOUNT_FACTORIES = {
+  demo: prepareDemoAccount,
+  empty: createEmptyAccount,
+  longText: createLongTextAccount,
 };
 
 export interface CaptureOptions {
@@ -47,6 +60,7 @@ async function launchApp(page: Page, serverUrl: string): Promise<ScenarioContext
   let networkState: NetworkState = 'online';
   await routeRequests(page, serverUrl, () => networkState);
   await page.goto('/index.html');
+  await page.addStyleTag({ content: PHONE_STYLES });
   const services = await page.evaluateHandle<FakeDeviceServices>('fakeDeviceServices');
 
   return {
@@ -67,22 +81,13 @@ async function launchApp(page: Page, serverUrl: string): Promise<ScenarioContext
   };
 }
 
-async function signInForScenario(
-  page: Page,
-  { account = 'demo' }: Scenario,
-  language: string
-): Promise<void> {
-  if (account === 'demo') {
-    await setDemoLanguage(page.request, language);
-    await signIn(page, DEMO_CREDENTIALS);
-  } else if (account === 'empty') {
-    await signIn(page, await createEmptyAccount(page.request, language));
-  }
+async function signInForScenario(page: Page, { account = 'demo' }: Scenario): Promise<void> {
+  if (account === 'signedOut') return;
+  const credentials = await ACCOUNT_FACTORIES[account](page.request);
+  await Promise.all([page.waitForResponse(SYNC_URL_PATTERN), signIn(page, credentials)]);
 }
 
 async function saveScreenshots(page: Page, name: string, options: CaptureOptions): Promise<void> {
-  // The focus ring is Chromium's own; a phone draws none.
-  await page.addStyleTag({ content: ':focus { outline: none }' });
   await scaleText(page, options.fontScale);
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
@@ -99,7 +104,7 @@ export async function captureScenario(
   const page = await openPhonePage(browser, scenario, options);
   try {
     const context = await launchApp(page, options.serverUrl);
-    await signInForScenario(page, scenario, options.language);
+    await signInForScenario(page, scenario);
     await scenario.run?.(context);
     await saveScreenshots(page, scenario.name, options);
   } catch (error) {

@@ -1,3 +1,4 @@
+import { SYNC_URL_PATTERN } from '../requestRouting';
 import type { Scenario } from '../scenario';
 
 export const scenarios: Scenario[] = [
@@ -42,6 +43,16 @@ export const scenarios: Scenario[] = [
       await pressButton(t('auth:signIn.forgotPassword'));
       await pressButton(t('auth:recovery.submit'));
       await page.getByText(t('auth:recovery.sent')).waitFor();
+    },
+  },
+  {
+    name: 'auth-session-expired',
+    async run({ page, t, setNetwork }) {
+      const json = { code: 'unauthorized', message: '', fieldErrors: {} };
+      await setNetwork('offline');
+      await page.route(SYNC_URL_PATTERN, (route) => route.fulfill({ status: 401, json }));
+      await setNetwork('online');
+      await page.getByText(t('auth:expired.message')).waitFor();
     },
   },
 ];

@@ -69,4 +69,20 @@ export const scenarios: Scenario[] = [
       await context.setNetwork('offline');
     },
   },
+  {
+    name: 'leads-no-results',
+    async run({ page, t, openTab, fillField }) {
+      await openTab('Leads');
+      await fillField(t('leads:list.searchPlaceholder'), 'nobody');
+      await page.getByText(t('leads:list.noResultsTitle')).waitFor();
+    },
+  },
+  {
+    name: 'leads-form-discard',
+    async run(context) {
+      await openNewLeadForm(context);
+      await context.fillField(context.t('leads:fields.name'), 'Nora');
+      await context.pressButton(context.t('actions.back'));
+    },
+  },
 ];

@@ -19,6 +19,13 @@ export const scenarios: Scenario[] = [
   { name: 'home-empty', account: 'empty' },
   { name: 'home-filters', run: chooseFilters },
   {
+    name: 'home-filtered',
+    async run(context) {
+      await chooseFilters(context);
+      await context.pressButton(context.t('portfolio:filters.showResults', { count: 2 }));
+    },
+  },
+  {
     name: 'home-sort',
     run: ({ pressButton, t }) => pressButton(new RegExp(t('portfolio:sort.title'))),
   },
@@ -32,7 +39,7 @@ export const scenarios: Scenario[] = [
   { name: 'explore', run: ({ openTab }) => openTab('Explore') },
   { name: 'explore-empty', account: 'empty', run: ({ openTab }) => openTab('Explore') },
   { name: 'property-details', run: openFirstProperty },
-  { name: 'property-details-full', height: 2300, run: openFirstProperty },
+  { name: 'property-details-full', height: 2550, run: openFirstProperty },
   {
     name: 'property-details-offline',
     height: 1300,
@@ -45,7 +52,7 @@ export const scenarios: Scenario[] = [
     name: 'property-details-draft',
     async run(context) {
       await context.openTab('Explore');
-      await selectOption(context, context.t('common:propertyStatus.draft'));
+      await selectOption(context, context.t('portfolio:explore.statusFilters.draft'));
       await openFirstProperty(context);
     },
   },
@@ -54,6 +61,14 @@ export const scenarios: Scenario[] = [
     async run(context) {
       await openFirstProperty(context);
       await context.pressButton(context.t('portfolio:deletion.action'));
+    },
+  },
+  {
+    name: 'property-details-inactive',
+    async run(context) {
+      await context.openTab('Explore');
+      await selectOption(context, context.t('portfolio:explore.statusFilters.inactive'));
+      await openFirstProperty(context);
     },
   },
 ];

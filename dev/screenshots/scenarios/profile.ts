@@ -48,6 +48,12 @@ export const scenarios: Scenario[] = [
       fillField(t('profile:style.primary'), '#FFE08A')
     ),
   },
+  {
+    name: 'profile-style-dark-site',
+    run: startFromMenu('style', ({ page, t }) =>
+      page.getByRole('radio', { name: t('profile:style.dark') }).click()
+    ),
+  },
   { name: 'plan-demo', run: startFromMenu('plan') },
   { name: 'plan-free', account: 'empty', height: 1500, run: startFromMenu('plan') },
   {

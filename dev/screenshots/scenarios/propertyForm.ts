@@ -4,7 +4,7 @@ const FULL_FORM_HEIGHT = 2500;
 const UPLOAD_URL_PATTERN = '**/properties/*/photos';
 
 async function openNewForm({ t, pressButton }: ScenarioContext): Promise<void> {
-  await pressButton(t('portfolio:addProperty'));
+  await pressButton(t('actions.add'));
 }
 
 async function fillNewForm(context: ScenarioContext): Promise<void> {

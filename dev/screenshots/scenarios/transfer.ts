@@ -17,6 +17,11 @@ async function openLeadImport(context: ScenarioContext): Promise<void> {
   await context.pressButton(context.t('settings:data.importLeads'));
 }
 
+async function openDataExport(context: ScenarioContext): Promise<void> {
+  await openSettings(context);
+  await context.pressButton(context.t('settings:data.export'));
+}
+
 async function previewLeadFile(context: ScenarioContext): Promise<void> {
   await openLeadImport(context);
   await context.services.evaluate(
@@ -37,11 +42,13 @@ export const scenarios: Scenario[] = [
       await context.pressButton('Source');
     },
   },
+  { name: 'data-export', run: openDataExport },
   {
-    name: 'data-export',
+    name: 'data-export-offline',
     async run(context) {
-      await openSettings(context);
-      await context.pressButton(context.t('settings:data.export'));
+      await openDataExport(context);
+      await context.setNetwork('offline');
+      await context.pressButton(context.t('transfer:export.submit'));
     },
   },
 ];
