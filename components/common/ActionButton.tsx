@@ -29,7 +29,6 @@ interface ActionButtonProps {
   icon?: IconName;
   isLoading?: boolean;
   isDisabled?: boolean;
-  accessibilityLabel?: string;
   className?: string;
 }
 
@@ -41,7 +40,6 @@ export function ActionButton({
   icon,
   isLoading = false,
   isDisabled = false,
-  accessibilityLabel = label,
   className,
 }: ActionButtonProps): ReactElement {
   const colors = useColorTokens();
@@ -52,7 +50,7 @@ export function ActionButton({
   return (
     <Pressable
       role="button"
-      aria-label={accessibilityLabel}
+      aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}

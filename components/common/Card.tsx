@@ -8,7 +8,6 @@ interface CardProps {
   variant?: 'bordered' | 'raised';
   /** Makes the whole card one button. */
   onPress?: () => void;
-  accessibilityLabel?: string;
   className?: string;
   children: ReactNode;
 }
@@ -16,7 +15,6 @@ interface CardProps {
 export function Card({
   variant = 'bordered',
   onPress,
-  accessibilityLabel,
   className,
   children,
 }: CardProps): ReactElement {
@@ -38,7 +36,6 @@ export function Card({
   return (
     <Pressable
       role="button"
-      aria-label={accessibilityLabel}
       onPress={() => onPress()}
       style={style}
       className={clsx(cardClass, 'active:opacity-70')}>

@@ -6,23 +6,16 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { RoundIconButton } from './RoundIconButton';
 
+const MAX_VALUE = 99;
+
 interface NumberStepperProps {
   label: string;
   value: number;
   onChange: (value: number) => void;
   icon?: IconName;
-  min?: number;
-  max?: number;
 }
 
-export function NumberStepper({
-  label,
-  value,
-  onChange,
-  icon,
-  min = 0,
-  max = 99,
-}: NumberStepperProps): ReactElement {
+export function NumberStepper({ label, value, onChange, icon }: NumberStepperProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-2">
@@ -34,7 +27,7 @@ export function NumberStepper({
         icon="remove"
         variant="tinted"
         label={t('form.decrease', { label })}
-        isDisabled={value <= min}
+        isDisabled={value <= 0}
         onPress={() => onChange(value - 1)}
       />
       <AppText
@@ -48,7 +41,7 @@ export function NumberStepper({
         icon="add"
         variant="tinted"
         label={t('form.increase', { label })}
-        isDisabled={value >= max}
+        isDisabled={value >= MAX_VALUE}
         onPress={() => onChange(value + 1)}
       />
     </View>

@@ -10,19 +10,13 @@ interface StatusPillProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
-  className?: string;
 }
 
-export function StatusPill({
-  label,
-  tone = 'neutral',
-  icon,
-  className,
-}: StatusPillProps): ReactElement {
+export function StatusPill({ label, tone = 'neutral', icon }: StatusPillProps): ReactElement {
   const { color, backgroundClass } = TONES[tone];
   return (
     // The outer row keeps the pill as wide as its label when the parent is a column.
-    <View className={clsx('max-w-full flex-row', className)}>
+    <View className="max-w-full flex-row">
       <View
         className={clsx(
           'shrink flex-row items-center gap-1 rounded-full px-2.5 py-1',

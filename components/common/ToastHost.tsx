@@ -33,7 +33,7 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): Re
   );
 }
 
-const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
+const TOAST_RENDERERS: ToastConfig = { success: renderToast, error: renderToast };
 
 /** Displays the messages of services/toast. Mounted once, above the navigator. */
 export function ToastHost(): ReactElement {
@@ -45,7 +45,7 @@ export function ToastHost(): ReactElement {
   return (
     <View className="pointer-events-none absolute inset-x-0 top-0" style={{ bottom }}>
       <Toast
-        config={TOAST_CONFIG}
+        config={TOAST_RENDERERS}
         position="bottom"
         bottomOffset={0}
         avoidKeyboard={false}

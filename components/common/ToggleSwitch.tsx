@@ -7,15 +7,9 @@ export interface ToggleSwitchProps {
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
-export function ToggleSwitch({
-  label,
-  value,
-  onChange,
-  isDisabled,
-}: ToggleSwitchProps): ReactElement {
+export function ToggleSwitch({ label, value, onChange }: ToggleSwitchProps): ReactElement {
   const colors = useColorTokens();
   return (
     <Switch
@@ -23,7 +17,6 @@ export function ToggleSwitch({
       accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
-      disabled={isDisabled}
       hitSlop={8}
       thumbColor={colors.white}
       trackColor={{ false: colors.track, true: colors.primary }}

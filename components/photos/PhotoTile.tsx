@@ -9,7 +9,7 @@ import type { FormPhoto } from '../../hooks/properties/usePropertyFormPhotos';
 import { AppText } from '../common/AppText';
 import { BrandGradient } from '../common/BrandGradient';
 import { Icon } from '../common/Icon';
-import { ProgressBar } from '../common/ProgressBar';
+import { ProgressMeter } from '../common/ProgressMeter';
 
 export const DRAG_DELAY_MS = 300;
 const CROSSFADE_DURATION_MS = 150;
@@ -97,7 +97,7 @@ function PendingOverlay({
   }
   return (
     <View className="absolute inset-0 justify-center bg-black/50 px-3">
-      <ProgressBar
+      <ProgressMeter
         label={t('photos.uploading', { position })}
         fraction={fraction}
         color="brandStart"

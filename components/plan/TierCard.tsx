@@ -9,7 +9,7 @@ import { formatLocalDate } from '../../utils/dateFormat';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconBadge } from '../common/IconBadge';
-import { ProgressBar } from '../common/ProgressBar';
+import { ProgressMeter } from '../common/ProgressMeter';
 
 /** The plan in force, and how much of its limits the agent uses. */
 export function TierCard(): ReactElement {
@@ -73,7 +73,7 @@ function UsageBar({ label, used, limit }: UsageBarProps): ReactElement {
           {t('usage.amount', { used, limit })}
         </AppText>
       </View>
-      <ProgressBar label={label} fraction={used / limit} color={color} />
+      <ProgressMeter label={label} fraction={used / limit} color={color} />
     </View>
   );
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
@@ -8,15 +7,8 @@ import { useRefusedCount } from '../../hooks/useSync';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
-interface UnsyncedChangesNoticeProps {
-  /** Replaces the default margins. */
-  className?: string;
-}
-
 /** Leads to "Not synced". Renders nothing unless the server has refused an edit. */
-export function UnsyncedChangesNotice({
-  className = 'mx-6 mb-3',
-}: UnsyncedChangesNoticeProps): ReactElement | null {
+export function UnsyncedChangesNotice(): ReactElement | null {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
   const count = useRefusedCount();
@@ -29,10 +21,7 @@ export function UnsyncedChangesNotice({
       role="button"
       aria-label={label}
       onPress={() => navigation.navigate('UnsyncedChanges')}
-      className={clsx(
-        'min-h-11 flex-row items-center gap-2.5 rounded-xl bg-error-tint px-4 py-2 active:opacity-70',
-        className
-      )}>
+      className="mx-6 mb-3 min-h-11 flex-row items-center gap-2.5 rounded-xl bg-error-tint px-4 py-2 active:opacity-70">
       <Icon name="alert-circle" color="error" />
       <AppText variant="small" weight="bold" color="error" className="flex-1">
         {label}
