@@ -50,6 +50,7 @@ export interface PhotoFiles {
   getPhotoUri: (key: PhotoFileKey) => string;
   getUploadFile: (key: PhotoFileKey) => UploadFile;
   deletePhoto: (key: PhotoFileKey) => void;
+  /** Deletes the photos awaiting upload, and the cached copies of the uploaded ones. */
   deleteAgentPhotos: (agentId: string) => void;
 }
 

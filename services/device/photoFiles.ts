@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import type { PhotoFileKey, PhotoFiles } from './deviceServices';
 import { deleteIfExists } from './fileSystem';
@@ -29,5 +30,8 @@ export const photoFiles: PhotoFiles = {
 
   deletePhoto: (key) => deleteIfExists(getPhotoFile(key)),
 
-  deleteAgentPhotos: (agentId) => deleteIfExists(getAgentDirectory(agentId)),
+  deleteAgentPhotos(agentId) {
+    deleteIfExists(getAgentDirectory(agentId));
+    void Image.clearDiskCache();
+  },
 };
