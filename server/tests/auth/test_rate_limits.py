@@ -87,6 +87,15 @@ def test_one_address_is_limited_across_emails(client, monkeypatch, limit_name, p
     assert response.status_code == 429
 
 
+def test_recovery_mail_is_limited_by_address(client, agent_client, monkeypatch, sent_mail):
+    allow_one_request(monkeypatch, "RECOVERY_BY_ADDRESS")
+    client.post("/auth/forgot", json={"email": "first@example.com"})
+
+    client.post("/auth/forgot", json={"email": EMAIL})
+
+    assert sent_mail == []
+
+
 @pytest.mark.parametrize(
     ("first_address", "second_address", "expected_status"),
     [

@@ -1,8 +1,10 @@
 import unicodedata
 from unittest.mock import Mock
 
+import pytest
 from argon2 import PasswordHasher
 
+from doorfolio.auth.passwords import verify_password
 from tests.support.accounts import EMAIL, AgentClient, post_sign_in, sign_up_agent
 
 
@@ -52,3 +54,16 @@ def test_sign_in_computes_a_hash_for_an_unknown_email_too(client, monkeypatch):
     post_sign_in(client, email="unknown@example.com")
 
     compute_hash.assert_called_once()
+
+
+@pytest.mark.parametrize("assignment", ["password_hash = 'new'", "deletion_requested_at = now()"])
+def test_sign_in_fails_if_credentials_are_revoked_during_verification(
+    client, agent_client, database, monkeypatch, assignment
+):
+    async def revoke_and_verify(password, password_hash):
+        database.execute(f"UPDATE agents SET {assignment}")
+        return await verify_password(password, password_hash)
+
+    monkeypatch.setattr("doorfolio.auth.service.verify_password", revoke_and_verify)
+
+    assert post_sign_in(client).status_code == 401

@@ -73,6 +73,15 @@ def test_enquiry_matches_phone_before_email(agent_client, database):
     assert enquiry["leadId"] == phone_lead["id"]
 
 
+def test_enquiry_matches_oldest_lead_with_its_phone(agent_client, database):
+    oldest_lead = create_lead(agent_client)
+    create_lead(agent_client)
+
+    enquiry = create_enquiry(agent_client, database, phone=oldest_lead["phone"])
+
+    assert enquiry["leadId"] == oldest_lead["id"]
+
+
 def test_enquiry_matches_email_without_case(agent_client, database):
     lead = create_lead(agent_client, email="joao@example.com")
 

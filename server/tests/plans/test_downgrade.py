@@ -42,6 +42,12 @@ def test_job_leaves_a_current_premium_plan_alone(agent_client, active_properties
     assert get_statuses(agent_client, active_properties) == ["active", "active", "active"]
 
 
+def test_expired_plan_reads_as_free_before_the_job_runs(agent_client, database):
+    expire_premium(database, agent_client)
+
+    assert get_plan(agent_client) == "free"
+
+
 def test_downgrade_keeps_the_oldest_properties_active(agent_client, active_properties, end_premium):
     end_premium()
 

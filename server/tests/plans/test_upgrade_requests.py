@@ -46,6 +46,14 @@ def test_setting_the_plan_settles_the_request(agent_client, database):
     assert agent_client.get("/agent").json()["upgradeRequestedAt"] is None
 
 
+def test_granted_plan_reaches_devices_through_sync(agent_client, database):
+    cursor = get_latest_cursor(agent_client)
+
+    grant_premium(database, agent_client)
+
+    assert pull_page(agent_client, cursor)["agent"]["plan"] == "premium"
+
+
 def test_unknown_offer_is_rejected(agent_client):
     assert get_invalid_fields(post_upgrade_request(agent_client, "unknown")) == {"offerId"}
 

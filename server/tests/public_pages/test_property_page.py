@@ -57,6 +57,19 @@ def test_page_shows_the_prices_of_its_transaction(
     assert get_texts(page, ".price") == expected_prices
 
 
+@pytest.mark.parametrize(("transaction", "is_shown"), [("sale", True), ("rent", False)])
+def test_price_per_square_metre_is_shown_only_for_a_sale(
+    client, agent_client, transaction, is_shown
+):
+    property_ = create_active_property(
+        agent_client, transaction=transaction, salePrice=450000, rentPrice=2500, areaM2=100
+    )
+
+    page = fetch_page(client, property_["publicUrl"])
+
+    assert ("R$4,500" in get_texts(page, ".details dd")) is is_shown
+
+
 def test_page_follows_the_agents_language_and_region(client, agent_client):
     patch_record(agent_client, "/agent", {"locale": "pt-BR"})
     property_ = create_active_property(agent_client, salePrice=450000)
