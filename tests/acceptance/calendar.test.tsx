@@ -149,7 +149,7 @@ describe('visits that need an update', () => {
     const app = await renderCalendarWithVisit(TODAY, '09:00');
 
     await pressButton(label);
-    await screen.findByText(`Visit marked as "${label}"`);
+    await screen.findByText(`Visit marked as “${label}”`);
 
     expect(await fetchServerVisits(app)).toMatchObject([{ status }]);
   });

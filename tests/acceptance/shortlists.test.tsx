@@ -71,7 +71,7 @@ describe('Shortlist form', () => {
 
     await toggleCheckbox('Matching house');
 
-    await screen.findByText('Pick at least one property');
+    await screen.findByText('Choose at least one property');
     expect(screen.getByRole('button', { name: 'Send by WhatsApp' })).toBeDisabled();
   });
 
