@@ -7,6 +7,7 @@ import type {
   RecordChanges,
   RecordOf,
   RecordType,
+  SyncedRecord,
 } from '../utils/records';
 import type { Outbox } from './outbox';
 import type { SyncEngine } from './syncEngine';
@@ -25,7 +26,7 @@ export interface RecordActions {
     changes: RecordChanges<T>
   ) => Promise<void>;
   deleteRecord: (recordType: DeletableRecordType, id: string) => Promise<void>;
-  /** Caches the record that a direct API call returned. */
+  /** Caches the new version of a record that a direct API call returned. */
   storeRecord: <T extends RecordType>(recordType: T, record: RecordOf<T>) => Promise<void>;
 }
 
@@ -62,18 +63,20 @@ export function createRecordActions(dependencies: Dependencies): RecordActions {
       outbox.enqueueEdit({ kind: 'delete', recordType, recordId, fields: {} }),
 
     async storeRecord(recordType, record) {
-      // A pull may have delivered a later version, or a deletion, while the call was in flight.
-      await cache.commit(({ serverRecords }) => {
-        const cachedRecord = serverRecords[recordType].get(record.id);
-        const isCurrent =
-          cachedRecord && Date.parse(record.updatedAt) >= Date.parse(cachedRecord.updatedAt);
-        return isCurrent ? { recordWrites: [buildRecordWrite(recordType, record)] } : {};
-      });
-      const cycle = syncEngine.sync();
-      // Only a pull can tell a new record from a deleted one.
-      if (!getRecord(recordType, record.id)) {
-        await cycle;
-      }
+      // A pull in flight may hold an earlier version, and must not be committed after this one.
+      await syncEngine.runBetweenCycles(() =>
+        cache.commit(({ serverRecords }) =>
+          isSuperseded(record, serverRecords[recordType].get(record.id))
+            ? {}
+            : { recordWrites: [buildRecordWrite(recordType, record)] }
+        )
+      );
+      void syncEngine.sync();
     },
   };
+}
+
+/** Whether a pull has already delivered a later version of `record`, or its deletion. */
+function isSuperseded(record: SyncedRecord, cachedRecord: SyncedRecord | undefined): boolean {
+  return !cachedRecord || Date.parse(cachedRecord.updatedAt) > Date.parse(record.updatedAt);
 }

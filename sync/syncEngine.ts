@@ -47,6 +47,10 @@ export class SyncEngine {
     }
   }
 
+  runBetweenCycles(task: () => Promise<void>): Promise<void> {
+    return this.mutex.runExclusive(task);
+  }
+
   /** Calls `listener` after each cycle. */
   subscribe(listener: (error: CycleResult) => void): Unsubscribe {
     return this.lastCycleStore.subscribe(({ error }) => listener(error));

@@ -126,6 +126,23 @@ describe('storeRecord', () => {
     expect(device.listRecords('lead')).toMatchObject([{ notes: 'Later' }]);
   });
 
+  it('is not overwritten by an earlier version that a slow pull delivers afterwards', async () => {
+    const { id } = buildLead();
+    const proxy = await startServerProxy();
+    const services = { apiBaseUrl: proxy.url };
+    const { api, device } = await createAccountWithDevice({ leads: [buildLead({ id })], services });
+    await api.updateLead({ path: { id }, body: { notes: 'Earlier' } });
+    const releaseResponses = holdResponses(proxy, isPullRequest);
+    const cycle = device.sync();
+    await proxy.waitForDelayedRequest();
+    const { data: response } = await api.updateLead({ path: { id }, body: { notes: 'Direct' } });
+    device.goOffline();
+
+    await Promise.all([device.actions.storeRecord('lead', response), releaseResponses(), cycle]);
+
+    expect(device.listRecords('lead')).toMatchObject([{ notes: 'Direct' }]);
+  });
+
   it('does not restore a record whose deletion a pull delivered first', async () => {
     const { api, device, response } = await updateLeadDirectly();
     await api.deleteLead({ path: { id: response.id } });
