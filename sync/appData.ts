@@ -33,6 +33,8 @@ export function createAppData(services: AppServices): AppData {
     createApiClient,
     onPlanLimit: upgradePromptStore.getState().show,
   });
+  // The prompt belongs to the session that opened it.
+  session.store.subscribe(upgradePromptStore.getState().dismiss);
   return { services, anonymousApi, session, connectionStore, upgradePromptStore };
 }
 

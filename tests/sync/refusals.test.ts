@@ -117,6 +117,12 @@ describe('a create beyond the plan limit', () => {
     expect(device.appData.upgradePromptStore.getState().message).toContain('10 properties');
   });
 
+  it('does not leave the Upgrade prompt open for the next agent', async () => {
+    await device.session.signOut();
+
+    expect(device.appData.upgradePromptStore.getState().message).toBeNull();
+  });
+
   it('syncs on Retry after an upgrade', async () => {
     await purchasePremium(account);
 
