@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 import { UpgradeDialog } from '../components/plan/UpgradeDialog';
 import { OfflineBannerLayout } from '../components/sync/OfflineBannerLayout';
 import { useSessionStatus } from '../hooks/account/useSession';
-import { useShareEventDelivery } from '../hooks/properties/useShareEvents';
 import { useAppFonts } from '../hooks/useAppFonts';
 import { useAppLanguage } from '../hooks/useAppLanguage';
 import { SignedInStack, SignedOutStack } from './StackNavigator';
@@ -31,8 +30,6 @@ export function AppNavigator(): ReactElement | null {
 }
 
 function SignedInApp(): ReactElement {
-  useShareEventDelivery();
-
   return (
     <OfflineBannerLayout>
       <BottomSheetModalProvider>

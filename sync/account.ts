@@ -7,6 +7,7 @@ import { AccountCache } from '../stores/accountCache';
 import { Outbox } from './outbox';
 import { PhotoQueue } from './photoQueue';
 import { createRecordActions, type RecordActions } from './recordActions';
+import { ShareQueue } from './shareQueue';
 import { SyncEngine } from './syncEngine';
 
 /**
@@ -24,6 +25,7 @@ export interface Account {
   outbox: Outbox;
   recordActions: RecordActions;
   photoQueue: PhotoQueue;
+  shareQueue: ShareQueue;
 }
 
 export interface AccountDependencies {
@@ -62,7 +64,19 @@ export async function openAccount(
     device,
     onPlanLimit,
   });
-  return { agentId, token, api, client, cache, syncEngine, outbox, recordActions, photoQueue };
+  const shareQueue = new ShareQueue({ api, cache, syncEngine, device });
+  return {
+    agentId,
+    token,
+    api,
+    client,
+    cache,
+    syncEngine,
+    outbox,
+    recordActions,
+    photoQueue,
+    shareQueue,
+  };
 }
 
 /** Removes everything that the device stores for the agent. Close the agent's cache first. */

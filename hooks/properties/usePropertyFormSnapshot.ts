@@ -1,10 +1,11 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
+import { selectValue, type AccountCache } from '../../stores/accountCache';
 import type { PropertyFormValues } from '../../utils/properties/propertyFormSchema';
+import { useAccount } from '../useAppData';
 import { useServices } from '../useServices';
 import { useStableCallback } from '../useStableCallback';
-import { useValueStorage } from '../useStoredValue';
 
 const SNAPSHOT_KEY = 'propertyFormSnapshot';
 
@@ -27,19 +28,19 @@ export function usePropertyFormSnapshot(propertyId: string | undefined): Snapsho
   const navigation = useNavigation();
   const route = useRoute();
   const { crashReporter } = useServices();
-  const { getValue, saveValue } = useValueStorage();
+  const { cache } = useAccount();
 
   const [restoredSnapshot] = useState(() => {
-    const snapshot = getValue<PropertyFormSnapshot>(SNAPSHOT_KEY);
+    const snapshot = getSnapshot(cache);
     return snapshot?.propertyId === propertyId ? snapshot : undefined;
   });
 
   const storeSnapshot = useStableCallback((snapshot: PropertyFormSnapshot | undefined) => {
     // A photo can finish resizing after its form was discarded, and must not bring the form back.
     const isFormOpen = navigation.getState()?.routes.some(({ key }) => key === route.key);
-    return saveValue(SNAPSHOT_KEY, isFormOpen ? snapshot : undefined).catch(
-      crashReporter.reportError
-    );
+    return cache
+      .saveValue(SNAPSHOT_KEY, isFormOpen ? snapshot : undefined)
+      .catch(crashReporter.reportError);
   });
 
   useEffect(
@@ -53,14 +54,16 @@ export function usePropertyFormSnapshot(propertyId: string | undefined): Snapsho
 /** Reopens the Property form at launch if the last process ended while it was open. */
 export function usePropertyFormRestoration(): void {
   const navigation = useNavigation();
-  const { getValue } = useValueStorage();
+  const { cache } = useAccount();
 
-  const reopenForm = useStableCallback(() => {
-    const snapshot = getValue<PropertyFormSnapshot>(SNAPSHOT_KEY);
+  useEffect(() => {
+    const snapshot = getSnapshot(cache);
     if (snapshot) {
       navigation.navigate('PropertyForm', { propertyId: snapshot.propertyId });
     }
-  });
+  }, [cache, navigation]);
+}
 
-  useEffect(() => reopenForm(), [reopenForm]);
+function getSnapshot(cache: AccountCache): PropertyFormSnapshot | undefined {
+  return selectValue(cache.getState(), SNAPSHOT_KEY);
 }
