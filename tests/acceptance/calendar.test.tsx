@@ -91,12 +91,19 @@ describe('month view', () => {
     expect(screen.getByTestId(`day-${TODAY}`)).toBeSelected();
   });
 
-  it("shows and announces the month in the agent's language", async () => {
+  it("shows the month in the agent's language", async () => {
     await renderCalendar({ agent: { locale: 'pt-BR' } });
 
     await pressButton('Próximo mês');
 
     expect(screen.getByRole('heading', { name: `Abril de ${YEAR}` })).toBeOnTheScreen();
+  });
+
+  it("announces the month in the agent's language", async () => {
+    await renderCalendar({ agent: { locale: 'pt-BR' } });
+
+    await pressButton('Próximo mês');
+
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(`abril ${YEAR}`);
   });
 });

@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import times from 'lodash/times';
 
+import { MemoryApi } from '../../dev/memoryServer/memoryApi';
 import { buildProperty } from '../support/builders';
+import { startMemoryServer } from '../support/faultServers';
 import { openTab, pressButton, selectOption } from '../support/interactions';
 import {
   expectPropertyTitles,
@@ -83,4 +86,18 @@ it('does not activate a property whose only photo was removed offline', async ()
   await app.goOnline();
 
   expect(await fetchServerProperty(app, property)).toMatchObject({ status: 'inactive' });
+});
+
+it('offers Upgrade instead of activating while the portfolio is over the limit', async () => {
+  const memoryApi = new MemoryApi();
+  const app = await renderApp({ serverUrl: (await startMemoryServer(memoryApi)).url });
+  const inactiveProperty = buildProperty({ title: 'Beach house', status: 'inactive' });
+  for (const property of [inactiveProperty, ...times(10, () => buildProperty())]) {
+    memoryApi.accounts[0].writeRow('property', property.id, property);
+  }
+  await app.sync();
+
+  await togglePropertyActive(inactiveProperty, true);
+
+  expect(await screen.findByRole('button', { name: 'Upgrade' })).toBeOnTheScreen();
 });

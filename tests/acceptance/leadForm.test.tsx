@@ -143,13 +143,15 @@ describe('while typing', () => {
 });
 
 describe('validation', () => {
-  it('requires a name and a contact', async () => {
+  it.each([
+    ['name', 'Enter a name.'],
+    ['contact', CONTACT_ERROR],
+  ])('requires a %s', async (_fieldName, expectedMessage) => {
     await renderNewLeadForm();
 
     await pressButton('Save');
 
-    expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
-    expect(screen.getByText(CONTACT_ERROR)).toBeOnTheScreen();
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
   it('clears the contact error once an e-mail is typed', async () => {

@@ -10,6 +10,7 @@ import {
   fillRequiredFields,
   renderEditPropertyForm,
   renderNewPropertyForm,
+  renderPublishableForm,
   submitForm,
 } from '../support/propertyForm';
 
@@ -20,9 +21,7 @@ function isUploadRequest({ url }) {
 /** Renders a form that is ready to publish, with a fault proxy in front of the server. */
 async function renderProxiedForm() {
   const proxy = await startServerProxy();
-  const app = await renderNewPropertyForm({ services: { apiBaseUrl: proxy.url } });
-  await fillRequiredFields();
-  await addPhotos('Camera');
+  const app = await renderPublishableForm({ services: { apiBaseUrl: proxy.url } });
   return { app, proxy };
 }
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { ShareQueue } from '../../sync/shareQueue';
 import { buildProperty } from '../support/builders';
 import { pressButton, pressDialogButton } from '../support/interactions';
 import { fetchServerProperty, openPropertyDetails } from '../support/portfolioScreens';
@@ -77,6 +78,17 @@ it('counts a share made offline after reconnecting', async () => {
     await app.sync();
     expect(screen.getByLabelText('Shares in total: 1')).toBeOnTheScreen();
   });
+});
+
+it('counts nothing for a dismissed share sheet', async () => {
+  const { app } = await renderPropertyDetails();
+  const recordShareSpy = jest.spyOn(ShareQueue.prototype, 'recordShare');
+  app.services.sharing.isDismissed = true;
+
+  await pressButton('Share');
+  await app.sync();
+
+  expect(recordShareSpy).not.toHaveBeenCalled();
 });
 
 it('does not share an inactive property', async () => {

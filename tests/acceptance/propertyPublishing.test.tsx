@@ -14,6 +14,7 @@ import {
   listServerProperties,
   openPropertyForm,
   renderNewPropertyForm,
+  renderPublishableForm,
   submitForm,
 } from '../support/propertyForm';
 import { visitPublicPage } from '../support/publicPages';
@@ -24,13 +25,6 @@ function getLoadedImageUrls(page) {
     .evaluateAll((images) =>
       images.filter((image) => image.naturalWidth > 0).map((image) => image.currentSrc)
     );
-}
-
-async function renderPublishableForm(options = {}) {
-  const app = await renderNewPropertyForm(options);
-  await fillRequiredFields();
-  await addPhotos('Camera');
-  return app;
 }
 
 it('acceptance check 2: Publish without a photo shows the error and activates nothing', async () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeNotifications } from '../../dev/fakes/fakeNotifications';
+import { openProfileMenuItem } from '../support/accountScreens';
 import { buildLead, buildProperty, buildVisit } from '../support/builders';
 import {
   buildTimestamp,
@@ -39,11 +40,6 @@ function createRefusedNotifications() {
 
 async function expectSchedule(notifications, expected) {
   await waitFor(() => expect(notifications.scheduledNotifications).toMatchObject(expected));
-}
-
-async function openSettings() {
-  await openTab('Profile');
-  await pressButton('Settings');
 }
 
 async function setRemindersEnabled(isEnabled) {
@@ -106,7 +102,7 @@ describe('schedule', () => {
   it('cancels reminders on sign-out', async () => {
     const { notifications } = await renderAppWithVisit();
     await expectSchedule(notifications, [expect.anything()]);
-    await openSettings();
+    await openProfileMenuItem('Settings');
 
     await pressButton('Sign out');
     await pressDialogButton('Sign out');
@@ -184,7 +180,7 @@ describe('permission', () => {
 
   it("offers the phone's settings after a refusal", async () => {
     const { app } = await renderAppWithVisit({ notifications: createRefusedNotifications() });
-    await openSettings();
+    await openProfileMenuItem('Settings');
 
     await pressButton('Open settings');
 
@@ -206,7 +202,7 @@ describe('permission', () => {
 describe('Settings switch', () => {
   it('keeps reminders off after a restart', async () => {
     const { app, notifications } = await renderAppWithVisit();
-    await openSettings();
+    await openProfileMenuItem('Settings');
     await setRemindersEnabled(false);
     await expectSchedule(notifications, []);
 
@@ -217,7 +213,7 @@ describe('Settings switch', () => {
 
   it('restores reminders when turned on again', async () => {
     const { notifications } = await renderAppWithVisit();
-    await openSettings();
+    await openProfileMenuItem('Settings');
     await setRemindersEnabled(false);
     await expectSchedule(notifications, []);
 

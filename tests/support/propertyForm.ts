@@ -39,6 +39,13 @@ export async function addPhotos(source) {
   await waitFor(() => expect(screen.queryByText('Preparing photos…')).toBeNull());
 }
 
+export async function renderPublishableForm(options = {}) {
+  const app = await renderNewPropertyForm(options);
+  await fillRequiredFields();
+  await addPhotos('Camera');
+  return app;
+}
+
 export function getPhotoCount() {
   return screen.queryAllByRole('button', { name: /^Remove photo/ }).length;
 }

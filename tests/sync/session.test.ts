@@ -1,6 +1,6 @@
 import samplePhotos from '../../dev/fakes/samplePhotos.json';
 import { createAccount } from '../support/accounts';
-import { buildLead } from '../support/builders';
+import { buildLead, buildPhoto, buildProperty } from '../support/builders';
 import {
   holdResponses,
   isOperationRequest,
@@ -86,6 +86,18 @@ describe('after a 401 with one queued edit', () => {
 
     expect(await listStoredAgentIds(device)).toEqual([]);
   });
+});
+
+it('counts a queued photo among the changes that wait for sign-in', async () => {
+  const property = buildProperty({ status: 'draft', photos: [] });
+  const { account, device } = await createAccountWithDevice({ properties: [property] });
+  await account.api.signOut();
+  device.goOffline();
+  await device.account.photoQueue.saveEdit(property.id, [], [buildPhoto().id]);
+
+  await device.goOnline();
+
+  expect(device.sessionState.expiredAccount.unsyncedCount).toBe(1);
 });
 
 describe('sign-out', () => {
