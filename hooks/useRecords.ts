@@ -19,9 +19,7 @@ export function useRecord<T extends RecordType>(
   return useCacheState((state) => (id ? state.records[recordType].get(id) : undefined));
 }
 
-export function useRecordMap<T extends RecordType>(
-  recordType: T
-): ReadonlyMap<string, RecordOf<T>> {
+function useRecordMap<T extends RecordType>(recordType: T): ReadonlyMap<string, RecordOf<T>> {
   return useCacheState((state) => state.records[recordType]);
 }
 

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { t } from 'i18next';
 import { createStore } from 'zustand/vanilla';
 
-import { ApiError } from '../services/api/apiError';
+import { ApiError, createLocalError } from '../services/api/apiError';
 import {
   markUploadsPending,
   mergePhotoEdit,
@@ -46,8 +46,7 @@ export class PhotoQueue {
   async pushChanges(propertyId: string): Promise<void> {
     await this.sendChanges(propertyId);
     if (selectPhotoChanges(this.context.cache.getState(), propertyId).addedPhotos.length > 0) {
-      const message = t('propertyForm:uploads.incomplete');
-      throw new ApiError({ status: null, code: 'upload_incomplete', message, fieldErrors: {} });
+      throw createLocalError('upload_incomplete', t('propertyForm:uploads.incomplete'));
     }
   }
 

@@ -19,7 +19,7 @@ const DATE_STYLES = {
   weekday: { weekday: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
 

@@ -23,7 +23,7 @@ export interface Reply {
   body?: unknown;
 }
 
-export interface FaultSwitches {
+interface FaultSwitches {
   /** Closes the connection without handling the request. */
   isOffline?: boolean;
   /** Answers with this, such as a 4xx or a 5xx, without handling the request. */
@@ -36,7 +36,7 @@ export interface FaultSwitches {
   matches?: (request: ServerRequest) => boolean;
 }
 
-export interface Exchange {
+interface Exchange {
   request: ServerRequest;
   reply: Reply;
   isDelivered: boolean;

@@ -14,7 +14,7 @@ export const NOT_FOUND_REPLY = buildErrorReply(404, 'not_found');
 const DELETED_REPLY = buildErrorReply(404, 'record_deleted');
 const MULTIPART_ID_PATTERN = /name="id"\r\n\r\n([\w-]+)/;
 
-export interface RecordRequest extends ServerRequest {
+interface RecordRequest extends ServerRequest {
   account: MemoryAccount;
   recordType: RecordType;
 }

@@ -1,16 +1,28 @@
 import { t } from 'i18next';
+import { useMemo } from 'react';
 
-import { PurchaseCancelledError, type Offer } from '../../services/billing/billingService';
+import {
+  PurchaseCancelledError,
+  type BillingService,
+  type Offer,
+} from '../../services/billing/billingService';
 import { showFailureToast, showSuccessToast } from '../../services/toast';
+import { useAccount } from '../useAppData';
 import { useOnlineAction, type OnlineAction } from '../useOnlineAction';
 import { useServerValue, type ServerValue } from '../useServerValue';
-import { useBillingService } from '../useServices';
+import { useServices } from '../useServices';
 import { useSyncActions } from '../useSync';
 
 interface BillingActions {
   purchase: OnlineAction<[offerId: string]>;
   restore: OnlineAction<[]>;
   manage: OnlineAction<[]>;
+}
+
+function useBillingService(): BillingService {
+  const { createBillingService } = useServices();
+  const { api, client } = useAccount();
+  return useMemo(() => createBillingService(api, client), [createBillingService, api, client]);
 }
 
 export function useOffers(): ServerValue<Offer[]> {

@@ -48,26 +48,22 @@ export function usePlanChecks(): PlanChecks {
   const maxProperties = limits?.maxProperties ?? Infinity;
   const maxPhotos = limits?.maxPhotosPerProperty ?? Infinity;
 
-  function checkLimit(isAllowed: boolean, getMessage: () => string): boolean {
+  function checkLimit(isAllowed: boolean, message: string): boolean {
     if (!isAllowed) {
-      upgradePromptStore.getState().show(getMessage());
+      upgradePromptStore.getState().show(message);
     }
     return isAllowed;
   }
 
   return {
     checkPropertyLimit: useStableCallback(() =>
-      checkLimit(propertyCount < maxProperties, () =>
-        t('limits.properties', { count: maxProperties })
-      )
+      checkLimit(propertyCount < maxProperties, t('limits.properties', { count: maxProperties }))
     ),
     checkPhotoLimit: useStableCallback((photoCount: number) =>
-      checkLimit(photoCount < maxPhotos, () => t('limits.photos', { count: maxPhotos }))
+      checkLimit(photoCount < maxPhotos, t('limits.photos', { count: maxPhotos }))
     ),
     checkActivationLimit: useStableCallback(() =>
-      checkLimit(propertyCount <= maxProperties, () =>
-        t('limits.activation', { count: maxProperties })
-      )
+      checkLimit(propertyCount <= maxProperties, t('limits.activation', { count: maxProperties }))
     ),
   };
 }

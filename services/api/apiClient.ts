@@ -11,7 +11,7 @@ import {
 import { createClient, type Client } from './generated/client';
 import { REQUEST_TIMEOUT_MS } from './timeouts';
 
-export interface ApiClientOptions {
+interface ApiClientOptions {
   baseUrl: string;
   crashReporter: CrashReporter;
   getConnection: () => { isConnected: boolean; isServerReachable: boolean };

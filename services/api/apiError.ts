@@ -8,7 +8,7 @@ const errorBodySchema = z.object({
 });
 
 /** The code of a response that a proxy or captive portal sent instead of the server. */
-export const UNEXPECTED_RESPONSE_CODE = 'unexpected_response';
+const UNEXPECTED_RESPONSE_CODE = 'unexpected_response';
 
 type ApiErrorDetails = z.infer<typeof errorBodySchema> & { status: number | null };
 
@@ -28,7 +28,12 @@ export class ApiError extends Error {
   }
 }
 
-function createLocalError(code: string, message: string, status: number | null = null): ApiError {
+/** For a failure that the app detects itself. */
+export function createLocalError(
+  code: string,
+  message: string,
+  status: number | null = null
+): ApiError {
   return new ApiError({ status, code, message, fieldErrors: {} });
 }
 

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
 import { buildEmailUrl } from '../../utils/contactLinks';
-import { ApiError } from '../api/apiError';
+import { createLocalError } from '../api/apiError';
 import type { DoorfolioApi } from '../api/generated';
 import type { Linking } from '../device/deviceServices';
 import { fetchSubscription, type BillingService } from './billingService';
@@ -24,7 +24,6 @@ async function openBillingMail(api: DoorfolioApi, linking: Linking): Promise<voi
   try {
     await linking.openUrl(buildEmailUrl(billingEmail, t('plan:billingMail.subject')));
   } catch {
-    const message = t('plan:billingMail.noMailApp', { billingEmail });
-    throw new ApiError({ status: null, code: 'no_mail_app', message, fieldErrors: {} });
+    throw createLocalError('no_mail_app', t('plan:billingMail.noMailApp', { billingEmail }));
   }
 }

@@ -7,6 +7,7 @@ import type { Agent } from '../records';
 
 const BUTTON_TEXT_COLOR = '#FFFFFF';
 const MIN_BUTTON_CONTRAST_RATIO = 3;
+const MIN_TEXT_CONTRAST_RATIO = 4.5;
 
 /** Returns `text` as uppercase #RRGGBB, or null unless it is six hex digits with an optional "#". */
 export function normalizeHexColor(text: string): string | null {
@@ -18,8 +19,6 @@ export function normalizeHexColor(text: string): string | null {
 export function hasLowContrast(primaryColor: string): boolean {
   return getContrast(primaryColor, BUTTON_TEXT_COLOR) < MIN_BUTTON_CONTRAST_RATIO;
 }
-
-const MIN_TEXT_CONTRAST_RATIO = 4.5;
 
 export interface MiniSitePalette extends ThemeColors {
   accent: string;

@@ -21,7 +21,7 @@ export function formatNeighbourhoods(names: string[]): string {
   return names.join(', ');
 }
 
-export interface NeighbourhoodSuggestion {
+interface NeighbourhoodSuggestion {
   name: string;
   /** The text of the field once the suggestion is accepted. */
   completedText: string;

@@ -1,6 +1,8 @@
 import isEqual from 'lodash/isEqual';
+import map from 'lodash/map';
 import sortBy from 'lodash/sortBy';
 
+import { sortPhotoIds } from '../properties/photoChanges';
 import { applyRecordWrites, getAgent, type RecordMaps, type RecordWrite } from '../recordMaps';
 import type { Agent, Photo, SyncedRecord } from '../records';
 import { getCascadeWrites } from './deletionCascades';
@@ -63,9 +65,8 @@ function applyFields(record: SyncedRecord, { fields, editedAt }: Operation): Syn
 
 /** Ignores unknown ids and appends omitted photos, as the server does. */
 function reorderPhotos(photos: Photo[], photoOrder: string[]): Photo[] {
-  const sortedPhotos = sortBy(photos, ({ id }) =>
-    photoOrder.includes(id) ? photoOrder.indexOf(id) : photoOrder.length
-  );
+  const sortedIds = sortPhotoIds(map(photos, 'id'), photoOrder);
+  const sortedPhotos = sortBy(photos, ({ id }) => sortedIds.indexOf(id));
   return sortedPhotos.map((photo, order) => ({ ...photo, order }));
 }
 

@@ -8,7 +8,7 @@ import type { Property, RecordChanges } from '../records';
 import { getPhotoIds, type PhotoChanges } from './photoChanges';
 import type { PropertyFormValues } from './propertyFormSchema';
 
-export type PropertyFields = Pick<Property, Exclude<keyof PropertyFormValues, 'photoIds'>>;
+type PropertyFields = Pick<Property, Exclude<keyof PropertyFormValues, 'photoIds'>>;
 
 export function buildEmptyFormValues(currency: string): PropertyFormValues {
   return {
