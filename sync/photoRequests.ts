@@ -95,7 +95,7 @@ async function handleUploadFailure(
 }
 
 async function sendDeletion(context: RequestContext, request: PhotoRequest): Promise<void> {
-  const path = { property_id: context.propertyId, photo_id: request.photoId };
+  const path = { id: context.propertyId, photoId: request.photoId };
   try {
     await context.api.deletePropertyPhoto({ path });
   } catch (error) {

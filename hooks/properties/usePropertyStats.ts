@@ -3,7 +3,7 @@ import { useServerValue, type ServerValue } from '../useServerValue';
 
 export function usePropertyStats(propertyId: string): ServerValue<PropertyStatsResponse> {
   return useServerValue(`stats:${propertyId}`, async (api) => {
-    const { data } = await api.getPropertyStats({ path: { property_id: propertyId } });
+    const { data } = await api.getPropertyStats({ path: { id: propertyId } });
     return data;
   });
 }

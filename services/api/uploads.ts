@@ -53,7 +53,7 @@ export function uploadPropertyPhoto(
   upload: Omit<Upload, 'fields'> & { propertyId: string; photoId: string }
 ): Promise<Photo> {
   return uploadFile({ ...upload, fields: { id: upload.photoId } }, (options) =>
-    api.uploadPropertyPhoto({ ...options, path: { property_id: upload.propertyId } })
+    api.uploadPropertyPhoto({ ...options, path: { id: upload.propertyId } })
   );
 }
 

@@ -2,20 +2,21 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from fastapi import APIRouter, Form, UploadFile
+from fastapi import APIRouter, Form, Path, UploadFile
 
 from doorfolio.agents.schemas import AgentResponse, build_agent_response
 from doorfolio.auth.dependencies import CurrentAgent
 from doorfolio.dependencies import AppResources, AppStorage, DatabaseSession
 from doorfolio.photos import service
 from doorfolio.properties.schemas import PhotoResponse, build_photo_response
+from doorfolio.sync.dependencies import RecordId
 
 router = APIRouter(tags=["photos"])
 
 
-@router.post("/properties/{property_id}/photos", status_code=HTTPStatus.CREATED)
+@router.post("/properties/{id}/photos", status_code=HTTPStatus.CREATED)
 async def upload_property_photo(
-    property_id: UUID,
+    property_id: RecordId,
     file: UploadFile,
     agent: CurrentAgent,
     resources: AppResources,
@@ -28,10 +29,10 @@ async def upload_property_photo(
     return build_photo_response(photo, resources.settings.public_base_url)
 
 
-@router.delete("/properties/{property_id}/photos/{photo_id}", status_code=HTTPStatus.NO_CONTENT)
+@router.delete("/properties/{id}/photos/{photoId}", status_code=HTTPStatus.NO_CONTENT)
 async def delete_property_photo(
-    property_id: UUID,
-    photo_id: UUID,
+    property_id: RecordId,
+    photo_id: Annotated[UUID, Path(alias="photoId")],
     agent: CurrentAgent,
     session: DatabaseSession,
     storage: AppStorage,

@@ -1,5 +1,4 @@
 from http import HTTPStatus
-from uuid import UUID
 
 from fastapi import APIRouter, Request, Response
 
@@ -14,6 +13,7 @@ from doorfolio.rate_limits.service import enforce_rate_limit
 from doorfolio.stats import service
 from doorfolio.stats.schemas import PropertyStatsResponse, StatEventRequest
 from doorfolio.stats.visitors import renew_visitor_cookie
+from doorfolio.sync.dependencies import RecordId
 
 router = APIRouter(tags=["stats"])
 
@@ -40,8 +40,8 @@ async def record_stat_event(
             await service.record_visitor_event(connection, event, visitor_id)
 
 
-@router.get("/properties/{property_id}/stats")
+@router.get("/properties/{id}/stats")
 async def get_property_stats(
-    property_id: UUID, agent: CurrentAgent, session: DatabaseSession
+    property_id: RecordId, agent: CurrentAgent, session: DatabaseSession
 ) -> PropertyStatsResponse:
     return await service.read_property_stats(session, agent, property_id)

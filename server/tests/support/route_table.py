@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from doorfolio.main import create_api
 
-RECORD_SEGMENT_PATTERN = re.compile(r"(?P<collection>[\w-]+)/\{(?P<parameter>\w*id)\}")
+RECORD_SEGMENT_PATTERN = re.compile(r"(?P<collection>[\w-]+)/\{(?P<parameter>id|\w+Id)\}")
 
 
 @dataclass(frozen=True)
