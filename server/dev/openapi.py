@@ -1,4 +1,4 @@
-"""`python -m doorfolio.openapi` writes server/openapi.json, the source of the app's API client."""
+"""`python -m dev.openapi` writes server/openapi.json, the source of the app's API client."""
 
 import json
 from pathlib import Path
