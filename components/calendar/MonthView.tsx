@@ -98,7 +98,7 @@ function EmptyDay({ isPast }: { isPast: boolean }): ReactElement {
   const { t } = useTranslation('calendar');
 
   return (
-    <FirstSyncPlaceholder skeletonClassName="h-32 rounded-2xl">
+    <FirstSyncPlaceholder isCompact skeletonClassName="h-32 rounded-2xl">
       <View className="px-6">
         <SectionPlaceholder
           icon="calendar-clear-outline"

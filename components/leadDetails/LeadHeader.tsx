@@ -18,7 +18,7 @@ export function LeadHeader({ lead }: { lead: Lead }): ReactElement {
     <View className="flex-row items-center gap-4">
       <Avatar name={lead.name} size={64} />
       <View className="flex-1">
-        <AppText variant="metric" role="heading">
+        <AppText variant="title" role="heading">
           {lead.name}
         </AppText>
         <AppText variant="small" weight="semibold">

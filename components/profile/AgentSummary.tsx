@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -8,18 +9,25 @@ import { PendingMark } from '../sync/PendingMark';
 
 export function AgentSummary({ agent }: { agent: Agent }): ReactElement {
   const phone = agent.phone && formatPhone(agent.phone, agent.countryCode);
-  const details = [phone, agent.licenceNumber].filter(Boolean).join(' · ');
+  const details = compact([phone, agent.licenceNumber]);
 
   return (
     <View className="items-center gap-1">
       <AppText variant="metric" role="heading" className="text-center">
         {agent.name}
       </AppText>
-      {details !== '' && (
-        <AppText variant="small" weight="semibold" color="muted" className="text-center">
-          {details}
-        </AppText>
-      )}
+      <View className="flex-row flex-wrap justify-center gap-x-4">
+        {details.map((text, index) => (
+          <AppText
+            key={index}
+            variant="small"
+            weight="semibold"
+            color="muted"
+            className="text-center">
+            {text}
+          </AppText>
+        ))}
+      </View>
       {agent.bio !== '' && (
         <AppText variant="small" color="muted" numberOfLines={2} className="text-center">
           {agent.bio}

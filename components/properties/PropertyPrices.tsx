@@ -33,7 +33,7 @@ export function PropertyPrices({ property, size }: PropertyPricesProps): ReactEl
   return (
     <View className="flex-row flex-wrap items-baseline gap-x-3">
       {saleText !== null && (
-        <AppText variant={variants.main} weight="bold" color="primary">
+        <AppText variant={variants.main} weight="bold" color="primary" className="max-w-full">
           {saleText}
         </AppText>
       )}
@@ -41,7 +41,8 @@ export function PropertyPrices({ property, size }: PropertyPricesProps): ReactEl
         <AppText
           variant={saleText === null ? variants.main : variants.secondary}
           weight="bold"
-          color="primary">
+          color="primary"
+          className="max-w-full">
           {rentText}
           <AppText variant={variants.period} color="muted">
             {t('perMonth')}

@@ -44,6 +44,7 @@ export function DailyStatsChart({ days }: { days: DailyStatCounts[] }): ReactEle
             endSpacing={0}
             noOfSections={SECTION_COUNT}
             maxValue={getAxisStep(maxCount, SECTION_COUNT) * SECTION_COUNT}
+            showFractionalValues={false}
             thickness={2}
             hideDataPoints
             disableScroll

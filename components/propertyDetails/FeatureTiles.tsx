@@ -37,16 +37,16 @@ function FeatureTile({ icon, label, value }: FeatureTileProps): ReactElement {
     <View
       accessible
       aria-label={`${label}: ${value}`}
-      className="grow basis-2/5 flex-row items-center gap-3 rounded-2xl border border-border bg-surface p-3">
-      <Icon name={icon} size={24} color="primary" />
-      <View className="flex-1">
-        <AppText variant="label" weight="bold">
+      className="min-w-[45%] grow gap-0.5 rounded-2xl border border-border bg-surface p-3">
+      <View className="flex-row items-center gap-2">
+        <Icon name={icon} color="primary" />
+        <AppText variant="label" weight="bold" className="shrink">
           {value}
         </AppText>
-        <AppText variant="caption" color="muted" numberOfLines={1} adjustsFontSizeToFit>
-          {label}
-        </AppText>
       </View>
+      <AppText variant="caption" color="muted">
+        {label}
+      </AppText>
     </View>
   );
 }

@@ -29,7 +29,7 @@ export function PropertySummary({ property }: { property: Property }): ReactElem
         </AppText>
         <IconText icon="location-outline" text={formatFullAddress(property.address, countryCode)} />
       </View>
-      <View className="rounded-2xl bg-primary-tint px-5 py-4">
+      <View className="rounded-2xl bg-primary-tint p-4">
         {property.transaction && (
           <AppText variant="small" weight="semibold">
             {t(`transaction.${property.transaction}`)}

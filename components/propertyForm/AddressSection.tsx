@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Address } from '../../utils/records';
+import { FieldPair } from '../common/FieldPair';
 import { FormTextField } from '../common/FormTextField';
 import { Section } from '../common/Section';
 import { SwitchRow } from '../common/SwitchRow';
@@ -14,7 +14,6 @@ import type { PropertySectionProps } from './sectionProps';
 const CODE_INPUT_PROPS = {
   keyboardType: 'numbers-and-punctuation',
   autoCapitalize: 'characters',
-  className: 'grow basis-32',
 } as const;
 
 export function AddressSection({ control }: PropertySectionProps): ReactElement {
@@ -24,7 +23,7 @@ export function AddressSection({ control }: PropertySectionProps): ReactElement 
   return (
     <Section title={t('sections.address')}>
       <AddressField control={control} part="street" textContentType="streetAddressLine1" />
-      <View className="flex-row flex-wrap gap-4">
+      <FieldPair>
         <AddressField control={control} part="number" {...CODE_INPUT_PROPS} />
         <AddressField
           control={control}
@@ -32,25 +31,23 @@ export function AddressSection({ control }: PropertySectionProps): ReactElement 
           autoComplete="postal-code"
           {...CODE_INPUT_PROPS}
         />
-      </View>
+      </FieldPair>
       <AddressField control={control} part="neighbourhood" textContentType="sublocality" />
-      <View className="flex-row flex-wrap gap-4">
+      <FieldPair>
         <AddressField
           control={control}
           part="city"
           isRequired
           textContentType="addressCity"
           autoComplete="postal-address-locality"
-          className="grow basis-44"
         />
         <AddressField
           control={control}
           part="state"
           textContentType="addressState"
           autoComplete="postal-address-region"
-          className="grow basis-32"
         />
-      </View>
+      </FieldPair>
       <SwitchRow
         label={t('fields.showFullAddress')}
         description={

@@ -10,11 +10,7 @@ import { NumberStepper } from '../common/NumberStepper';
 import { Section } from '../common/Section';
 import type { PropertySectionProps } from './sectionProps';
 
-const COUNT_FIELDS = [
-  { name: 'bedrooms', icon: 'bed-outline' },
-  { name: 'bathrooms', icon: 'water-outline' },
-  { name: 'parking', icon: 'car-outline' },
-] as const;
+const COUNT_FIELD_NAMES = ['bedrooms', 'bathrooms', 'parking'] as const;
 
 export function FeaturesSection({ control }: PropertySectionProps): ReactElement {
   const { t } = useTranslation('propertyForm');
@@ -32,7 +28,7 @@ export function FeaturesSection({ control }: PropertySectionProps): ReactElement
         suffix="m²"
         hint={area === null ? undefined : t('fields.readAs', { amount: formatArea(area, locale) })}
       />
-      {COUNT_FIELDS.map(({ name, icon }) => (
+      {COUNT_FIELD_NAMES.map((name) => (
         <Controller
           key={name}
           control={control}
@@ -40,7 +36,7 @@ export function FeaturesSection({ control }: PropertySectionProps): ReactElement
           render={({ field }) => (
             <NumberStepper
               label={t(`fields.${name}`)}
-              icon={icon}
+
               value={field.value}
               onChange={field.onChange}
             />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { IconBadge } from '../common/IconBadge';
+import { Icon } from '../common/Icon';
 
 interface ImportFileCardProps {
   fileName: string;
@@ -20,7 +20,7 @@ export function ImportFileCard({
   const { t } = useTranslation('transfer');
   return (
     <Card className="flex-row items-center gap-3">
-      <IconBadge icon="document-text-outline" />
+      <Icon name="document-text-outline" size={24} color="primary" />
       <AppText variant="label" numberOfLines={2} className="flex-1">
         {fileName}
       </AppText>
@@ -30,6 +30,7 @@ export function ImportFileCard({
         label={t('import.changeFile')}
         isDisabled={isDisabled}
         onPress={onChange}
+        className="-mx-3"
       />
     </Card>
   );

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useToday } from '../../hooks/useCurrentTime';
 import type { VisitFormControl } from '../../hooks/visits/useVisitForm';
 import { combineDayAndTime, getLocalDay } from '../../utils/localDays';
+import { FieldPair } from '../common/FieldPair';
 import { Section } from '../common/Section';
 import { DateField } from '../dates/DateField';
 import { TimeField } from '../dates/TimeField';
@@ -26,14 +26,13 @@ export function VisitTimeSection({ control, visitId }: VisitTimeSectionProps): R
 
   return (
     <Section title={t('form.timeSection')}>
-      <View className="flex-row flex-wrap gap-4">
+      <FieldPair>
         <DateField
           label={t('form.date')}
           isRequired
           value={startDay}
           minimumDay={visitId ? undefined : today}
           onChange={(day) => field.onChange(combineDayAndTime(day, start).toISOString())}
-          className="grow basis-44"
         />
         <TimeField
           label={t('form.time')}
@@ -41,9 +40,8 @@ export function VisitTimeSection({ control, visitId }: VisitTimeSectionProps): R
           value={start}
           error={fieldState.error?.message}
           onChange={(time) => field.onChange(combineDayAndTime(startDay, time).toISOString())}
-          className="grow basis-36"
         />
-      </View>
+      </FieldPair>
       <VisitDurationField control={control} startAt={field.value} />
     </Section>
   );

@@ -3,7 +3,7 @@ export const propertyForm = {
   editTitle: 'Edit property',
   saveDraft: 'Save as draft',
   publish: 'Publish',
-  draftSaved: 'Draft saved',
+  draftSaved: 'Draft saved in Explore',
   saved: 'Property saved',
   published: 'Property published',
   notPublished: 'Saved as a draft, but not published. {{reason}}',

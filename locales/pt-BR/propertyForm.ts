@@ -5,7 +5,7 @@ export const propertyForm: typeof english = {
   editTitle: 'Editar imóvel',
   saveDraft: 'Salvar rascunho',
   publish: 'Publicar',
-  draftSaved: 'Rascunho salvo',
+  draftSaved: 'Rascunho salvo em Explorar',
   saved: 'Imóvel salvo',
   published: 'Imóvel publicado',
   notPublished: 'Salvo como rascunho, mas não publicado. {{reason}}',

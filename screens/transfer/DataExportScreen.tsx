@@ -57,7 +57,6 @@ export function DataExportScreen(): ReactElement {
       />
       <MenuCard>
         <SwitchRow
-          icon="images-outline"
           label={t('export.includePhotos')}
           description={t('export.includePhotosHint')}
           value={includePhotos}
