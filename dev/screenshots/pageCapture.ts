@@ -12,7 +12,8 @@ export async function scaleText(page: Page, fontScale: number): Promise<void> {
       return { element, fontFamily, fontSize, lineHeight };
     });
     for (const { element, fontFamily, fontSize, lineHeight } of textStyles) {
-      if (fontFamily.includes('Nunito')) {
+      // The tab bar turns font scaling off.
+      if (fontFamily.includes('Nunito') && !element.closest('[role=tab]')) {
         element.style.fontSize = `calc(${fontSize} * ${scale})`;
         element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
       }

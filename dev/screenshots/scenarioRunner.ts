@@ -8,7 +8,7 @@ import { PROJECT_DIRECTORY } from '../scripts/processes';
 import { createEmptyAccount, prepareDemoAccount, signIn } from './accounts';
 import { createLongTextAccount } from './longTextAccount';
 import { captureSettledPage, scaleText } from './pageCapture';
-import { routeRequests, SYNC_URL_PATTERN } from './requestRouting';
+import { routeRequests } from './requestRouting';
 import type { NetworkState, Scenario, ScenarioContext } from './scenario';
 
 export const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
@@ -84,11 +84,16 @@ async function launchApp(page: Page, serverUrl: string): Promise<ScenarioContext
 async function signInForScenario(page: Page, { account = 'demo' }: Scenario): Promise<void> {
   if (account === 'signedOut') return;
   const credentials = await ACCOUNT_FACTORIES[account](page.request);
-  await Promise.all([page.waitForResponse(SYNC_URL_PATTERN), signIn(page, credentials)]);
+  // The plan limits are the last request of the first sync.
+  await Promise.all([page.waitForResponse('**/plan-limits'), signIn(page, credentials)]);
 }
 
 async function saveScreenshots(page: Page, name: string, options: CaptureOptions): Promise<void> {
-  await scaleText(page, options.fontScale);
+  if (options.fontScale !== 1) {
+    // Text that renders after scaleText would keep its default size.
+    await captureSettledPage(page);
+    await scaleText(page, options.fontScale);
+  }
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
     const fileName = `${name}-${options.language}-${options.width}-${colorScheme}.png`;

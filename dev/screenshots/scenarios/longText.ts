@@ -12,7 +12,7 @@ const longTextScenarios: Scenario[] = [
   { name: 'long-leads', run: ({ openTab }) => openTab('Leads') },
   { name: 'long-profile', run: ({ openTab }) => openTab('Profile') },
   { name: 'long-property', height: 2800, run: ({ pressButton }) => pressButton(/^Cobertura/) },
-  { name: 'long-lead-details', height: 3400, run: openLead },
+  { name: 'long-lead-details', height: 3000, run: openLead },
   {
     name: 'long-shortlist',
     async run(context) {

@@ -1,4 +1,4 @@
-import type { ErrorResponse } from '../../../services/api/generated';
+import type { ErrorResponse, LeadResponse } from '../../../services/api/generated';
 import type { Scenario, ScenarioContext } from '../scenario';
 
 // The forms accept only what the server accepts, so these scenarios supply the refusal.
@@ -42,6 +42,22 @@ export const scenarios: Scenario[] = [
     async run(context) {
       await context.setNetwork('offline');
       await addLead(context, 'Márcia Araújo', '(21) 97777-6666');
+    },
+  },
+  {
+    name: 'sync-deleted-elsewhere',
+    account: 'empty',
+    async run(context) {
+      const { page, t, services } = context;
+      const [response] = await Promise.all([
+        page.waitForResponse('**/leads'),
+        addLead(context, 'Márcia Araújo', '(21) 97777-6666'),
+      ]);
+      const { id }: LeadResponse = await response.json();
+      const token = await services.evaluate((fakes) => fakes.tokenStorage.readToken());
+      await page.request.delete(`/leads/${id}`, { headers: { Authorization: `Bearer ${token}` } });
+      await services.evaluate((fakes) => fakes.appActivity.setForeground(true));
+      await page.getByText(t('leads:details.missingTitle')).waitFor();
     },
   },
   { name: 'sync-refused-notice', account: 'empty', run: addRefusedLeads },
