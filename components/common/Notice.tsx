@@ -1,8 +1,7 @@
 import clsx from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TONES } from './tones';
@@ -45,12 +44,14 @@ export function Notice({
         </AppText>
         {children}
         {action && (
-          <ActionButton
-            {...action}
-            variant="text"
-            size="small"
-            className="-my-2 -ml-4 self-start"
-          />
+          <Pressable
+            role="button"
+            onPress={() => action.onPress()}
+            className="-my-2 min-h-11 justify-center active:opacity-70">
+            <AppText variant="small" weight="bold" color="primary">
+              {action.label}
+            </AppText>
+          </Pressable>
         )}
       </View>
     </View>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
 import { RoundIconButton } from './RoundIconButton';
 
 const MAX_VALUE = 99;
@@ -12,14 +11,12 @@ interface NumberStepperProps {
   label: string;
   value: number;
   onChange: (value: number) => void;
-  icon?: IconName;
 }
 
-export function NumberStepper({ label, value, onChange, icon }: NumberStepperProps): ReactElement {
+export function NumberStepper({ label, value, onChange }: NumberStepperProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-2">
-      {icon && <Icon name={icon} size={22} color="muted" />}
       <AppText variant="label" className="flex-1">
         {label}
       </AppText>

@@ -3,25 +3,20 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
-import type { IconName } from './Icon';
-import { IconBadge } from './IconBadge';
 import { ToggleSwitch, type ToggleSwitchProps } from './ToggleSwitch';
 
 interface SwitchRowProps extends ToggleSwitchProps {
   description?: string;
-  icon?: IconName;
   className?: string;
 }
 
 export function SwitchRow({
   description,
-  icon,
   className,
   ...switchProps
 }: SwitchRowProps): ReactElement {
   return (
     <View className={clsx('min-h-14 flex-row items-center gap-3 py-3', className)}>
-      {icon && <IconBadge icon={icon} />}
       <View className="flex-1">
         <AppText variant="label">{switchProps.label}</AppText>
         {description ? (

@@ -18,7 +18,6 @@ export function ReminderSettingsSection(): ReactElement {
     <Section title={t('title')}>
       <MenuCard>
         <SwitchRow
-          icon="notifications-outline"
           label={t('switchLabel')}
           description={t('switchDescription')}
           value={isEnabled}
