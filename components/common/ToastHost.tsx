@@ -8,8 +8,8 @@ import { SHADOWS } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-/** Clears the tab bar and a form's bottom bar. */
-const BOTTOM_OFFSET = 88;
+/** Clears the tab bar with the floating button above it, and a form's bottom bar. */
+const BOTTOM_OFFSET = 144;
 const KEYBOARD_OFFSET = 12;
 
 function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement {
