@@ -17,7 +17,7 @@ function recordShare(id = propertyId) {
 }
 
 async function fetchShareCount() {
-  const { data } = await api.getPropertyStats({ path: { property_id: propertyId } });
+  const { data } = await api.getPropertyStats({ path: { id: propertyId } });
   return data.totals.shares;
 }
 
