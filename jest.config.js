@@ -1,4 +1,5 @@
 const IGNORED_DIRECTORIES = ['<rootDir>/server/', '/dist-web/', '<rootDir>/dist/'];
+const SETUP_FILES = ['<rootDir>/locales/i18n.ts', '<rootDir>/tests/support/setupHttpAgent.ts'];
 
 // These packages publish untranspiled source, so Babel must process them.
 const SOURCE_PACKAGES = [
@@ -30,10 +31,7 @@ function buildPlatformProject(platform) {
       // The Node build lets screen tests reach a real HTTP server.
       '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
     },
-    setupFilesAfterEnv: [
-      '<rootDir>/locales/i18n.ts',
-      '<rootDir>/tests/support/setupScreenTests.ts',
-    ],
+    setupFilesAfterEnv: [...SETUP_FILES, '<rootDir>/tests/support/setupScreenTests.ts'],
   };
 }
 
@@ -42,7 +40,7 @@ const nodeProject = {
   testEnvironment: 'node',
   testMatch: ['<rootDir>/**/*.test.ts'],
   modulePathIgnorePatterns: IGNORED_DIRECTORIES,
-  setupFilesAfterEnv: ['<rootDir>/locales/i18n.ts'],
+  setupFilesAfterEnv: SETUP_FILES,
   // Tests without React need only type stripping, which is much faster than the app's preset.
   transform: {
     '\\.ts$': [
