@@ -12,7 +12,7 @@ import { useUnreadCountsByLeadId } from './useEnquiries';
 
 export type LeadStatusFilter = Lead['status'] | 'all';
 
-export interface LeadList {
+interface LeadList {
   groups: LeadGroup[];
   /** The number of leads that match the query, under each status filter. */
   statusCounts: Partial<Record<LeadStatusFilter, number>>;
