@@ -1,6 +1,8 @@
 import type { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useRef, type RefObject } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
+
+import { useAndroidBackButton } from './useAndroidBackButton';
 
 interface SheetPresentation {
   sheetRef: RefObject<BottomSheetModal | null>;
@@ -32,13 +34,7 @@ export function useSheetPresentation(onClose: () => void): SheetPresentation {
     };
   }, []);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [requestClose]);
+  useAndroidBackButton(requestClose);
 
   return { sheetRef, requestClose };
 }

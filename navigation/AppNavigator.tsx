@@ -31,11 +31,13 @@ export function AppNavigator(): ReactElement | null {
 
 function SignedInApp(): ReactElement {
   return (
-    <OfflineBannerLayout>
-      <BottomSheetModalProvider>
-        <SignedInStack />
-        <UpgradeDialog />
-      </BottomSheetModalProvider>
-    </OfflineBannerLayout>
+    <>
+      <OfflineBannerLayout>
+        <BottomSheetModalProvider>
+          <SignedInStack />
+        </BottomSheetModalProvider>
+      </OfflineBannerLayout>
+      <UpgradeDialog />
+    </>
   );
 }

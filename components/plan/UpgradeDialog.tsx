@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlan, useUpgradePrompt } from '../../hooks/account/usePlan';
-import { ConfirmDialog } from '../common/ConfirmDialog';
+import { OverlayDialog } from '../common/OverlayDialog';
 
 /** Opens over any screen when an action reaches a plan limit. */
 export function UpgradeDialog(): ReactElement | null {
@@ -19,8 +19,7 @@ export function UpgradeDialog(): ReactElement | null {
 
   if (message === null) return null;
   return (
-    <ConfirmDialog
-      isVisible
+    <OverlayDialog
       title={t('limitDialog.title')}
       message={message}
       confirmLabel={tier === 'free' ? t('upgrade') : t('limitDialog.viewPlan')}
