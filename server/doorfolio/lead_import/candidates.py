@@ -15,6 +15,8 @@ from doorfolio.models import LeadInterest, LeadStatus
 
 # Also separates the address in "Ana <ana@example.com>" and "mailto:ana@example.com".
 EMAIL_SEPARATOR_PATTERN = re.compile(r"[,;:|/<>\n]")
+# What accents become when Mac Roman, MS-DOS or UTF-8 text is decoded as Windows-1252.
+MOJIBAKE_PATTERN = re.compile(r"[A-Za-z][\u201a\u2039ƒ„†‡‰¡¢£¤¥§\ufffd]|[a-z][ÆŽ]|Ã[©³º\xad]")
 
 
 @dataclass(frozen=True)
@@ -71,6 +73,10 @@ def _normalize_name(text: str) -> str:
     name = " ".join(unicodedata.normalize("NFC", text).split())
     if not name:
         raise InvalidRowError(translate("The name is missing."))
+    if MOJIBAKE_PATTERN.search(name):
+        raise InvalidRowError(
+            translate("The name's accents are damaged. Save the file as XLSX or CSV UTF-8.")
+        )
     if len(name) > MAX_NAME_LENGTH:
         raise InvalidRowError(
             translate("The name is longer than {limit} characters.", limit=MAX_NAME_LENGTH)

@@ -89,3 +89,27 @@ def test_import_numbers_rows_as_spreadsheet_does(agent_client):
     report = post_lead_file(agent_client, content).json()
 
     assert [(row["rowNumber"], row["name"]) for row in report["invalidRows"]] == [(6, "Bia")]
+
+
+@pytest.mark.parametrize(
+    "name",
+    [
+        "João".encode("mac_roman"),
+        "José".encode("mac_roman"),
+        "João".encode("cp850"),
+        "María".encode("cp850"),
+        "JosÃ©".encode(),
+    ],
+)
+def test_import_reports_name_with_damaged_accents(agent_client, name):
+    response = post_lead_file(agent_client, b"Name;Phone\n" + name + b";31988887777")
+
+    [invalid_row] = response.json()["invalidRows"]
+    assert "accents are damaged" in invalid_row["reason"]
+
+
+@pytest.mark.parametrize("name", ["Mª JOÃO", "Žofia Ærø", "Ana D\u2019Ávila", "Casa® Imóveis 🏠"])
+def test_import_keeps_name_with_unusual_characters(agent_client, name):
+    [lead] = import_leads(agent_client, f"Name;Phone\n{name};31988887777")
+
+    assert lead["name"] == name
