@@ -1,4 +1,4 @@
-import { ApiError } from '../services/api/apiError';
+import { RequestError } from '../services/api/requestError';
 import type { DoorfolioApi } from '../services/api/generated';
 import type { Client } from '../services/api/generated/client';
 import {
@@ -36,7 +36,7 @@ export class FakeBilling implements BillingService {
       case 'cancellation':
         throw new PurchaseCancelledError(offerId);
       case 'failure':
-        throw new ApiError({
+        throw new RequestError({
           status: null,
           code: 'payment_declined',
           message: 'The payment was declined.',

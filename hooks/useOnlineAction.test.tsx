@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 
-import { ApiError } from '../services/api/apiError';
+import { RequestError } from '../services/api/requestError';
 import { renderAccountHook } from '../tests/support/renderAccountHook';
 import { useUpgradePrompt } from './account/usePlan';
 import { useOnlineAction } from './useOnlineAction';
@@ -35,7 +35,7 @@ it('ignores a second call while the action runs', async () => {
 });
 
 it('opens the Upgrade prompt instead of an error on a 402', async () => {
-  const error = new ApiError({
+  const error = new RequestError({
     status: 402,
     code: 'photo_limit',
     message: 'Limit.',

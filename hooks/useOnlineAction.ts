@@ -1,6 +1,10 @@
 import { useState } from 'react';
 
-import { ApiError, convertToApiError, createOfflineError } from '../services/api/apiError';
+import {
+  RequestError,
+  convertToRequestError,
+  createOfflineError,
+} from '../services/api/requestError';
 import { useAppData } from './useAppData';
 import { useExclusiveAction } from './useExclusiveAction';
 
@@ -9,27 +13,27 @@ export interface OnlineAction<Arguments extends unknown[]> {
   run: (...args: Arguments) => Promise<boolean | undefined>;
   isRunning: boolean;
   /** The last run's failure. A plan limit opens the Upgrade prompt instead. */
-  error: ApiError | null;
+  error: RequestError | null;
 }
 
 /** Wraps an action that needs a connection and is never queued, such as signing in. */
 export function useOnlineAction<Arguments extends unknown[]>(
   action: (...args: Arguments) => Promise<unknown>,
-  { onError }: { onError?: (error: ApiError) => void } = {}
+  { onError }: { onError?: (error: RequestError) => void } = {}
 ): OnlineAction<Arguments> {
   const { services, connectionStore, upgradePromptStore } = useAppData();
-  const [error, setError] = useState<ApiError | null>(null);
+  const [error, setError] = useState<RequestError | null>(null);
 
   function handleFailure(cause: unknown): void {
-    if (!(cause instanceof ApiError)) {
+    if (!(cause instanceof RequestError)) {
       services.crashReporter.reportError(cause);
     }
-    const apiError = convertToApiError(cause);
-    if (apiError.status === 402) {
-      upgradePromptStore.getState().show(apiError.message);
+    const requestError = convertToRequestError(cause);
+    if (requestError.status === 402) {
+      upgradePromptStore.getState().show(requestError.message);
     } else {
-      setError(apiError);
-      onError?.(apiError);
+      setError(requestError);
+      onError?.(requestError);
     }
   }
 

@@ -1,6 +1,6 @@
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
-import type { ApiError } from '../services/api/apiError';
+import type { RequestError } from '../services/api/requestError';
 import { useOnlineAction } from './useOnlineAction';
 
 interface OnlineSubmit {
@@ -28,7 +28,7 @@ export function useOnlineSubmit<Values extends FieldValues, Output>(
 
 function showServerError<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
-  { message, fieldErrors }: ApiError
+  { message, fieldErrors }: RequestError
 ): void {
   const invalidFieldNames = Object.keys(fieldErrors).filter(
     (name): name is FieldPath<Values> => name in form.getValues()

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { getErrorMessage } from '../services/api/apiError';
+import { getErrorMessage } from '../services/api/requestError';
 import type { DoorfolioApi } from '../services/api/generated';
 import { useAccount } from './useAppData';
 import { useStableCallback } from './useStableCallback';

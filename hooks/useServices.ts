@@ -6,7 +6,7 @@ export function useServices(): AppServices {
   return useAppData().services;
 }
 
-/** The SDK for direct calls, with the session's token if signed in. It rejects with ApiError. */
+/** The SDK for direct calls, with the session's token if signed in. It rejects with RequestError. */
 export function useApi(): DoorfolioApi {
   const { anonymousApi } = useAppData();
   return useSessionState((state) => state.account?.api ?? anonymousApi);

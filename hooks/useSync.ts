@@ -12,7 +12,7 @@ type RecordSyncStatus = 'synced' | 'pending' | 'refused';
 interface SyncActions {
   /** Runs a sync cycle. Never rejects. */
   syncNow: () => Promise<void>;
-  /** Runs a sync cycle. Rejects with ApiError unless the record's queued edits were applied. */
+  /** Runs a sync cycle. Rejects with RequestError unless the record's queued edits were applied. */
   pushRecordEdits: (recordId: string) => Promise<void>;
 }
 

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
-import { getErrorMessage } from './api/apiError';
+import { getErrorMessage } from './api/requestError';
 
 const VISIBILITY_TIME_MS = { success: 3000, error: 5000 };
 

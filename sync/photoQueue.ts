@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { t } from 'i18next';
 import { createStore } from 'zustand/vanilla';
 
-import { ApiError, createLocalError } from '../services/api/apiError';
+import { RequestError, createLocalError } from '../services/api/requestError';
 import {
   markUploadsPending,
   mergePhotoEdit,
@@ -42,7 +42,7 @@ export class PhotoQueue {
     void this.context.syncEngine.sync();
   }
 
-  /** Sends the property's changes now. Rejects with ApiError unless every photo is uploaded. */
+  /** Sends the property's changes now. Rejects with RequestError unless every photo is uploaded. */
   async pushChanges(propertyId: string): Promise<void> {
     await this.sendChanges(propertyId);
     if (selectPhotoChanges(this.context.cache.getState(), propertyId).addedPhotos.length > 0) {
@@ -54,8 +54,8 @@ export class PhotoQueue {
     const { cache, device } = this.context;
     for (const propertyId of Object.keys(selectPhotoQueue(cache.getState()))) {
       this.sendChanges(propertyId).catch((error: unknown) => {
-        // After an ApiError or the end of the session, the changes stay queued for a later cycle.
-        if (!(error instanceof ApiError) && !cache.isClosed) {
+        // After a RequestError or the end of the session, the changes stay queued for a later cycle.
+        if (!(error instanceof RequestError) && !cache.isClosed) {
           device.crashReporter.reportError(error);
         }
       });

@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 
-import { ApiError, isTransientError } from '../services/api/apiError';
+import { RequestError, isTransientError } from '../services/api/requestError';
 import type { DoorfolioApi } from '../services/api/generated';
 import { uploadPropertyPhoto } from '../services/api/uploads';
 import type { DeviceServices } from '../services/device/deviceServices';
@@ -38,7 +38,7 @@ interface RequestContext extends PhotoContext {
 
 /**
  * Sends one property's queued requests, one at a time. A refused upload is marked as failed and
- * the others go on. Rejects with ApiError if the server cannot be reached.
+ * the others go on. Rejects with RequestError if the server cannot be reached.
  */
 export async function sendPhotoRequests(context: RequestContext): Promise<void> {
   // The queue is read again after each request, because the form can change it meanwhile.
@@ -81,7 +81,7 @@ async function handleUploadFailure(
   error: unknown
 ): Promise<void> {
   // Without a network or a valid token, the upload stays pending.
-  if (!(error instanceof ApiError) || error.code === 'offline' || error.status === 401) {
+  if (!(error instanceof RequestError) || error.code === 'offline' || error.status === 401) {
     throw error;
   }
   await updatePhotoChanges(context.cache, context.propertyId, (changes) =>
@@ -100,7 +100,7 @@ async function sendDeletion(context: RequestContext, request: PhotoRequest): Pro
     await context.api.deletePropertyPhoto({ path });
   } catch (error) {
     // A refusal is final: the photo is already gone, or has become an active property's last one.
-    if (!(error instanceof ApiError) || isTransientError(error)) {
+    if (!(error instanceof RequestError) || isTransientError(error)) {
       throw error;
     }
   }

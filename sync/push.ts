@@ -1,4 +1,4 @@
-import { ApiError, isTransientError } from '../services/api/apiError';
+import { RequestError, isTransientError } from '../services/api/requestError';
 import type { Client } from '../services/api/generated/client';
 import { sendOperation } from '../services/api/syncRequests';
 import type { AccountCache } from '../stores/accountCache';
@@ -26,7 +26,7 @@ async function pushOperation(context: PushContext, operation: Operation): Promis
   try {
     await completeOperation(context, operation, await sendOperation(context.client, operation));
   } catch (error) {
-    if (!(error instanceof ApiError)) {
+    if (!(error instanceof RequestError)) {
       throw error;
     }
     await handleFailure(context, operation, error);
@@ -36,7 +36,7 @@ async function pushOperation(context: PushContext, operation: Operation): Promis
 async function handleFailure(
   context: PushContext,
   operation: Operation,
-  error: ApiError
+  error: RequestError
 ): Promise<void> {
   if (error.status === 500) {
     return countInternalError(context, operation, error);
@@ -58,7 +58,7 @@ async function handleFailure(
 async function countInternalError(
   context: PushContext,
   operation: Operation,
-  error: ApiError
+  error: RequestError
 ): Promise<void> {
   const internalErrorCount = operation.internalErrorCount + 1;
   if (internalErrorCount >= MAX_INTERNAL_ERROR_COUNT) {
@@ -82,7 +82,7 @@ function completeOperation(
 function refuseOperation(
   { cache }: PushContext,
   operation: Operation,
-  { status, code, message, fieldErrors }: ApiError
+  { status, code, message, fieldErrors }: RequestError
 ): Promise<void> {
   const refusal = { status, code, message, fieldErrors };
   return cache.commit(() => ({ savedOperations: [{ ...operation, refusal }] }));

@@ -1,4 +1,4 @@
-import { ApiError } from '../services/api/apiError';
+import { RequestError } from '../services/api/requestError';
 import type { DoorfolioApi } from '../services/api/generated';
 import type { DeviceServices } from '../services/device/deviceServices';
 import { selectValue, type AccountCache, type CacheState } from '../stores/accountCache';
@@ -47,7 +47,7 @@ export class ShareQueue {
       await this.context.api.recordStatEvent({ body: { ...share, type: 'share', source: 'app' } });
       return true;
     } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
+      if (!(error instanceof RequestError)) throw error;
       return error.code === 'not_found';
     }
   }

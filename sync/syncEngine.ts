@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import { ApiError, convertToApiError } from '../services/api/apiError';
+import { RequestError, convertToRequestError } from '../services/api/requestError';
 import type { CrashReporter, Unsubscribe } from '../services/device/deviceServices';
 import { findBlockingRefusal, getRecordOperations } from '../utils/outbox/operations';
 import { pullChanges, type PullContext } from './pull';
@@ -11,7 +11,7 @@ import { PLAN_LIMITS_KEY } from './syncState';
 type SyncContext = PushContext & PullContext & { crashReporter: CrashReporter };
 
 /** The cycle's first error, or null if it succeeded. */
-type CycleResult = ApiError | null;
+type CycleResult = RequestError | null;
 
 /** Runs one account's sync cycles, one at a time. */
 export class SyncEngine {
@@ -34,13 +34,13 @@ export class SyncEngine {
     return this.queuedCycle;
   }
 
-  /** Runs a cycle, and rejects with ApiError if the record's queued edits were not all applied. */
+  /** Runs a cycle, and rejects with RequestError if the record's queued edits were not all applied. */
   async pushRecordEdits(recordId: string): Promise<void> {
     const error = await this.sync();
     const { operations } = this.context.cache.getState();
     const refusal = findBlockingRefusal(operations, recordId);
     if (refusal) {
-      throw new ApiError(refusal);
+      throw new RequestError(refusal);
     }
     if (error && getRecordOperations(operations, recordId).length > 0) {
       throw error;
@@ -75,10 +75,10 @@ export class SyncEngine {
       return null;
     } catch (error) {
       // The API client reports its own failures, and the end of a session is not a fault.
-      if (!(error instanceof ApiError) && !cache.isClosed) {
+      if (!(error instanceof RequestError) && !cache.isClosed) {
         crashReporter.reportError(error);
       }
-      return convertToApiError(error);
+      return convertToRequestError(error);
     }
   }
 

@@ -1,6 +1,6 @@
 import { createFakeAppActivity } from '../dev/fakes/fakeSystem';
 import { createListenerSet } from '../dev/fakes/listenerSet';
-import { createOfflineError } from '../services/api/apiError';
+import { createOfflineError } from '../services/api/requestError';
 import { createConnectionStore } from '../stores/connectionStore';
 import { startSyncScheduler } from './syncScheduler';
 

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { useFormatLocale } from '../../hooks/useFormatLocale';
 import { formatPriceInput } from '../../utils/numberFormat';
-import { countFilters, type PropertyFilters } from '../../utils/properties/propertyFilters';
+import { countFilters, type FilterCriteria } from '../../utils/properties/propertyFilters';
 import { FilterChip } from '../common/FilterChip';
 
 interface ActiveFilterChipsProps {
-  filters: PropertyFilters;
-  onChange: (filters: PropertyFilters) => void;
+  filters: FilterCriteria;
+  onChange: (filters: FilterCriteria) => void;
 }
 
 export function ActiveFilterChips({
@@ -20,7 +20,7 @@ export function ActiveFilterChips({
   const locale = useFormatLocale();
   const { transaction, propertyType, minBedrooms, minPrice, maxPrice } = filters;
 
-  function renderChip(name: keyof PropertyFilters, label: string): ReactElement {
+  function renderChip(name: keyof FilterCriteria, label: string): ReactElement {
     return (
       <FilterChip
         isSelected

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countFilters, type PropertyFilters } from '../../utils/properties/propertyFilters';
+import { countFilters, type FilterCriteria } from '../../utils/properties/propertyFilters';
 import type { Property } from '../../utils/records';
 import { FilterChip } from '../common/FilterChip';
 import { Sheet } from '../common/Sheet';
@@ -10,8 +10,8 @@ import { FiltersForm } from './FiltersForm';
 interface FiltersChipProps {
   /** The unfiltered properties, for the result count in the sheet. */
   properties: readonly Property[];
-  filters: PropertyFilters;
-  onChange: (filters: PropertyFilters) => void;
+  filters: FilterCriteria;
+  onChange: (filters: FilterCriteria) => void;
 }
 
 export function FiltersChip({ properties, filters, onChange }: FiltersChipProps): ReactElement {
@@ -19,7 +19,7 @@ export function FiltersChip({ properties, filters, onChange }: FiltersChipProps)
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const filterCount = countFilters(filters);
 
-  function applyFilters(newFilters: PropertyFilters): void {
+  function applyFilters(newFilters: FilterCriteria): void {
     setIsSheetVisible(false);
     onChange(newFilters);
   }

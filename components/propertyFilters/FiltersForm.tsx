@@ -9,7 +9,7 @@ import { formatPriceInput } from '../../utils/numberFormat';
 import {
   EMPTY_FILTERS,
   filterProperties,
-  type PropertyFilters,
+  type FilterCriteria,
 } from '../../utils/properties/propertyFilters';
 import { propertyFilterSchema } from '../../utils/properties/propertyFilterSchema';
 import { PROPERTY_TYPES } from '../../utils/properties/propertyFormSchema';
@@ -22,8 +22,8 @@ const BEDROOM_COUNTS = [1, 2, 3, 4];
 
 interface FiltersFormProps {
   properties: readonly Property[];
-  initialFilters: PropertyFilters;
-  onApply: (filters: PropertyFilters) => void;
+  initialFilters: FilterCriteria;
+  onApply: (filters: FilterCriteria) => void;
 }
 
 export function FiltersForm({

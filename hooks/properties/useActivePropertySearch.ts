@@ -5,7 +5,7 @@ import {
   filterProperties,
   searchProperties,
   sortProperties,
-  type PropertyFilters,
+  type FilterCriteria,
   type SortOrder,
 } from '../../utils/properties/propertyFilters';
 import type { Property } from '../../utils/records';
@@ -16,12 +16,12 @@ interface ActivePropertySearch {
   /** The active properties that match the query, before the filters apply. */
   queryMatches: Property[];
   results: Property[];
-  filters: PropertyFilters;
+  filters: FilterCriteria;
   sortOrder: SortOrder;
   /** A React key that empties the search bar on each reset. */
   resetCount: number;
   setQuery: (query: string) => void;
-  setFilters: (filters: PropertyFilters) => void;
+  setFilters: (filters: FilterCriteria) => void;
   setSortOrder: (sortOrder: SortOrder) => void;
   reset: () => void;
 }

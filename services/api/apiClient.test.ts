@@ -2,7 +2,7 @@ import { changeLanguage } from 'i18next';
 
 import { createDirectApi } from '../../tests/support/accounts';
 import { holdResponses, startMemoryServer } from '../../tests/support/faultServers';
-import { getErrorMessage } from './apiError';
+import { getErrorMessage } from './requestError';
 
 let server, api;
 

@@ -6,8 +6,8 @@ import {
   createOfflineError,
   createResponseError,
   isTransientError,
-  type ApiError,
-} from './apiError';
+  type RequestError,
+} from './requestError';
 import { createClient, type Client } from './generated/client';
 import { REQUEST_TIMEOUT_MS } from './timeouts';
 
@@ -22,7 +22,7 @@ interface ApiClientOptions {
 /** Binds a client to one token, so a request can never go out under a later session's account. */
 export type CreateApiClient = (token?: string) => Client;
 
-/** Sets up one axios instance. Every client built on it rejects with ApiError. */
+/** Sets up one axios instance. Every client built on it rejects with RequestError. */
 export function createApiClientFactory(options: ApiClientOptions): CreateApiClient {
   const httpClient = createAxios({ timeout: REQUEST_TIMEOUT_MS });
 
@@ -57,7 +57,7 @@ function rejectHtmlResponse(response: AxiosResponse): AxiosResponse {
   return response;
 }
 
-function handleFailure({ config, response }: AxiosError, options: ApiClientOptions): ApiError {
+function handleFailure({ config, response }: AxiosError, options: ApiClientOptions): RequestError {
   const error = createResponseError(response?.status ?? null, response?.data);
 
   const isKnownOutage = !response && !options.getConnection().isServerReachable;

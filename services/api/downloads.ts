@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 
 import type { DownloadProgress, FileDownloads } from '../device/deviceServices';
-import { createResponseError } from './apiError';
+import { createResponseError } from './requestError';
 import { runWithIdleTimeout } from './timeouts';
 
 /** A file name can come from a title, and must not name another directory. */
@@ -18,7 +18,7 @@ export interface Download {
 
 /**
  * Downloads an API response to a file, and times out only when idle. Resolves to the file's URI,
- * or to null if `signal` cancelled it. Rejects with ApiError.
+ * or to null if `signal` cancelled it. Rejects with RequestError.
  */
 export async function downloadApiFile(
   fileDownloads: FileDownloads,

@@ -1,7 +1,7 @@
 import type { Operation } from '../../utils/outbox/operations';
 import { buildRecordWrite, type RecordWrite } from '../../utils/recordMaps';
 import type { RecordType, SyncedRecord } from '../../utils/records';
-import { createResponseError } from './apiError';
+import { createResponseError } from './requestError';
 import type { DoorfolioApi, SyncResponse } from './generated';
 import type { Client } from './generated/client';
 

@@ -12,7 +12,7 @@ export class PurchaseCancelledError extends Error {
   }
 }
 
-/** A method that fails rejects with an ApiError, whose message the app shows. */
+/** A method that fails rejects with a RequestError, whose message the app shows. */
 export interface BillingService {
   getOffers: () => Promise<Offer[]>;
   /** Resolves with the plan now in force, which is unchanged while payment is pending. */

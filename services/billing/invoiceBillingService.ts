@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
 import { buildEmailUrl } from '../../utils/contactLinks';
-import { createLocalError } from '../api/apiError';
+import { createLocalError } from '../api/requestError';
 import type { DoorfolioApi } from '../api/generated';
 import type { Linking } from '../device/deviceServices';
 import { fetchSubscription, type BillingService } from './billingService';

@@ -12,7 +12,7 @@ const priceLimitSchema = z
   })
   .transform((text) => parsePrice(text));
 
-/** Reads the values of the filter sheet as PropertyFilters. */
+/** Reads the values of the filter sheet as FilterCriteria. */
 export const propertyFilterSchema = z
   .object({
     transaction: z.enum(['sale', 'rent']).nullable(),

@@ -13,7 +13,7 @@ export const SORT_ORDERS = [
 export type SortOrder = (typeof SORT_ORDERS)[number];
 
 /** A null value does not filter. */
-export interface PropertyFilters {
+export interface FilterCriteria {
   transaction: 'sale' | 'rent' | null;
   propertyType: Property['propertyType'] | null;
   minBedrooms: number | null;
@@ -21,7 +21,7 @@ export interface PropertyFilters {
   maxPrice: number | null;
 }
 
-export const EMPTY_FILTERS: PropertyFilters = {
+export const EMPTY_FILTERS: FilterCriteria = {
   transaction: null,
   propertyType: null,
   minBedrooms: null,
@@ -29,17 +29,17 @@ export const EMPTY_FILTERS: PropertyFilters = {
   maxPrice: null,
 };
 
-export function countFilters(filters: PropertyFilters): number {
+export function countFilters(filters: FilterCriteria): number {
   return Object.values(filters).filter((value) => value !== null).length;
 }
 
 /** Returns the price of the filtered transaction, or with no filter the card's main price. */
-function getComparablePrice(property: Property, { transaction }: PropertyFilters): number {
+function getComparablePrice(property: Property, { transaction }: FilterCriteria): number {
   const isRentPrice = (transaction ?? property.transaction) === 'rent';
   return (isRentPrice ? property.rentPrice : property.salePrice) ?? 0;
 }
 
-function matchesFilters(property: Property, filters: PropertyFilters): boolean {
+function matchesFilters(property: Property, filters: FilterCriteria): boolean {
   const { transaction, propertyType, minBedrooms, minPrice, maxPrice } = filters;
   const price = getComparablePrice(property, filters);
   return (
@@ -55,7 +55,7 @@ function matchesFilters(property: Property, filters: PropertyFilters): boolean {
 
 export function filterProperties(
   properties: readonly Property[],
-  filters: PropertyFilters
+  filters: FilterCriteria
 ): Property[] {
   return properties.filter((property) => matchesFilters(property, filters));
 }
@@ -64,7 +64,7 @@ export function filterProperties(
 export function sortProperties(
   properties: readonly Property[],
   sortOrder: SortOrder,
-  filters: PropertyFilters = EMPTY_FILTERS
+  filters: FilterCriteria = EMPTY_FILTERS
 ): Property[] {
   const newestFirst = orderBy(properties, (property) => Date.parse(property.createdAt), 'desc');
   switch (sortOrder) {

@@ -10,17 +10,17 @@ const errorBodySchema = z.object({
 /** The code of a response that a proxy or captive portal sent instead of the server. */
 const UNEXPECTED_RESPONSE_CODE = 'unexpected_response';
 
-type ApiErrorDetails = z.infer<typeof errorBodySchema> & { status: number | null };
+type RequestErrorDetails = z.infer<typeof errorBodySchema> & { status: number | null };
 
 /** A failed request. `message` and `fieldErrors` are translated and can be shown as they are. */
-export class ApiError extends Error {
-  override readonly name = 'ApiError';
+export class RequestError extends Error {
+  override readonly name = 'RequestError';
   /** Null if no response arrived. */
   readonly status: number | null;
   readonly code: string;
   readonly fieldErrors: Record<string, string>;
 
-  constructor({ status, code, message, fieldErrors }: ApiErrorDetails) {
+  constructor({ status, code, message, fieldErrors }: RequestErrorDetails) {
     super(message);
     this.status = status;
     this.code = code;
@@ -33,35 +33,37 @@ export function createLocalError(
   code: string,
   message: string,
   status: number | null = null
-): ApiError {
-  return new ApiError({ status, code, message, fieldErrors: {} });
+): RequestError {
+  return new RequestError({ status, code, message, fieldErrors: {} });
 }
 
-export function createOfflineError(): ApiError {
+export function createOfflineError(): RequestError {
   return createLocalError('offline', t('sync:errors.offline'));
 }
 
 /** `status` is null if no response arrived. */
-export function createResponseError(status: number | null, body?: unknown): ApiError {
+export function createResponseError(status: number | null, body?: unknown): RequestError {
   if (status === null) {
     return createLocalError('no_response', t('sync:errors.noResponse'));
   }
   const { data: errorBody } = errorBodySchema.safeParse(body);
   return errorBody
-    ? new ApiError({ status, ...errorBody })
+    ? new RequestError({ status, ...errorBody })
     : createLocalError(UNEXPECTED_RESPONSE_CODE, t('sync:errors.unexpectedResponse'), status);
 }
 
 /** Replaces the technical message of any other exception with a general one. */
-export function convertToApiError(error: unknown): ApiError {
-  return error instanceof ApiError ? error : createLocalError('unknown', t('sync:errors.unknown'));
+export function convertToRequestError(error: unknown): RequestError {
+  return error instanceof RequestError
+    ? error
+    : createLocalError('unknown', t('sync:errors.unknown'));
 }
 
 export function getErrorMessage(error: unknown): string {
-  return convertToApiError(error).message;
+  return convertToRequestError(error).message;
 }
 
 /** Whether the same request can succeed later without any change. */
-export function isTransientError({ status, code }: ApiError): boolean {
+export function isTransientError({ status, code }: RequestError): boolean {
   return status === null || status === 429 || status >= 500 || code === UNEXPECTED_RESPONSE_CODE;
 }
