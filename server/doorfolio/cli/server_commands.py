@@ -22,9 +22,6 @@ KEEP_ALIVE_TIMEOUT_SECONDS = 125
 SHUTDOWN_TIMEOUT_SECONDS = 25
 # Uvicorn kills a worker that misses this deadline, and a busy machine can miss its default.
 WORKER_HEALTH_TIMEOUT_SECONDS = 30
-# glibc returns a freed block above this size to the system. Its default threshold grows to 32 MB,
-# so a worker would keep the memory of the photos that it has decoded.
-MMAP_THRESHOLD_BYTES = 2 * 1024 * 1024
 
 app = typer.Typer()
 
@@ -44,8 +41,8 @@ def run_server(
 ) -> None:
     """Serve the API and the public pages, and run the maintenance jobs on a timer."""
     settings = _load_usable_settings()
-    # Read by each worker process when it starts.
-    os.environ.setdefault("MALLOC_MMAP_THRESHOLD_", str(MMAP_THRESHOLD_BYTES))
+    # Read by glibc in each new worker, which would otherwise keep freed memory for every thread.
+    os.environ.setdefault("MALLOC_ARENA_MAX", "1")
     uvicorn.run(
         "doorfolio.main:create_production_app",
         factory=True,
