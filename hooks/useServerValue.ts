@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { Mutex } from 'async-mutex';
 import { useCallback, useState } from 'react';
 
 import { getErrorMessage } from '../services/api/requestError';
@@ -26,7 +27,7 @@ export function useServerValue<T>(
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const fetchLatestValue = useStableCallback(fetchValue);
 
-  const refresh = useCallback(async () => {
+  const loadValue = useCallback(async () => {
     try {
       await saveValue(await fetchLatestValue(api));
       setErrorMessage(null);
@@ -34,6 +35,10 @@ export function useServerValue<T>(
       setErrorMessage(getErrorMessage(error));
     }
   }, [api, fetchLatestValue, saveValue]);
+
+  // Refreshes run in order, so that an earlier result cannot replace a later one.
+  const [mutex] = useState(() => new Mutex());
+  const refresh = useCallback(() => mutex.runExclusive(loadValue), [loadValue, mutex]);
 
   useFocusEffect(
     useCallback(() => {
