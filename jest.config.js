@@ -58,5 +58,7 @@ module.exports = {
   globalSetup: '<rootDir>/tests/support/globalSetup.ts',
   globalTeardown: '<rootDir>/tests/support/globalTeardown.ts',
   testTimeout: 120_000,
+  // Each test file loads the whole app, and a worker would otherwise grow to several gigabytes.
+  workerIdleMemoryLimit: '700MB',
   projects: [nodeProject, buildPlatformProject('ios'), buildPlatformProject('android')],
 };
